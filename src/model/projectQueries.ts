@@ -1,0 +1,60 @@
+import type { AudioAsset } from './asset';
+import type { Clip, Project, Track } from './project';
+
+export interface ClipLocation {
+  track: Track;
+  clip: Clip;
+}
+
+/** Also accepts an Immer draft, and then returns drafts. */
+export function findClip(project: Project, clipId: string): ClipLocation | undefined {
+  for (const track of project.tracks) {
+    const clip = track.clips.find(candidate => candidate.id === clipId);
+    if (clip) return { track, clip };
+  }
+  return undefined;
+}
+
+export function getClip(project: Project, clipId: string): ClipLocation {
+  const location = findClip(project, clipId);
+  if (!location) throw new Error(`Project ${project.id} has no clip with clipId ${clipId}`);
+  return location;
+}
+
+export function getTrack(project: Project, trackId: string): Track {
+  const track = project.tracks.find(candidate => candidate.id === trackId);
+  if (!track) throw new Error(`Project ${project.id} has no track with trackId ${trackId}`);
+  return track;
+}
+
+export function getAsset(project: Project, assetId: string): AudioAsset {
+  const asset = project.assets[assetId];
+  if (!asset) throw new Error(`Project ${project.id} has no asset with assetId ${assetId}`);
+  return asset;
+}
+
+export function listClips(project: Project): Clip[] {
+  return project.tracks.flatMap(track => track.clips);
+}
+
+export function getClipEndSec(clip: Clip): number {
+  return clip.startSec + clip.outSec - clip.inSec;
+}
+
+export function convertAssetToProjectSec(clip: Clip, assetSec: number): number {
+  return clip.startSec + assetSec - clip.inSec;
+}
+
+export function convertProjectToAssetSec(clip: Clip, projectSec: number): number {
+  return clip.inSec + projectSec - clip.startSec;
+}
+
+/** Returns the end of the last clip, at 100% tempo. */
+export function getProjectDurationSec(project: Project): number {
+  return Math.max(0, ...listClips(project).map(getClipEndSec));
+}
+
+/** Mute overrides solo. */
+export function isTrackAudible(project: Project, track: Track): boolean {
+  return !track.mute && (track.solo || !project.tracks.some(other => other.solo));
+}
