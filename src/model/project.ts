@@ -44,6 +44,7 @@ export type EditorMode = 'splice' | 'mix';
 
 /** The fields that change without a history entry. No patch refers to them. */
 export interface ProjectMetadata {
+  title: string;
   /** Milliseconds since the Unix epoch. */
   updatedAt: number;
   /** 44,100 when the first asset has that rate, otherwise 48,000. */
@@ -58,7 +59,6 @@ export interface ProjectMetadata {
 
 export interface Project extends ProjectMetadata {
   id: string;
-  title: string;
   createdAt: number;
   /** In display order. */
   tracks: Track[];
