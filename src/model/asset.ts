@@ -11,4 +11,6 @@ export interface AudioAsset {
   channels: number;
   sampleRate: number;
   originalName: string;
+  /** Peak amplitudes of equal divisions of the asset, for thumbnails that need no decoding. */
+  overviewPeaks: number[];
 }

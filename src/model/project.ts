@@ -97,6 +97,11 @@ export function createTrack(fields: Pick<Track, 'name' | 'colorIndex'> & Partial
   };
 }
 
+/** Stems come from audio that has already passed through the interference filter. */
+export function getDefaultFilters({ source }: Pick<AudioAsset, 'source'>) {
+  return { interferenceFilterEnabled: source !== 'separation', humFilterEnabled: false };
+}
+
 /** Returns a clip that plays the whole of `asset`. */
 export function createClip(asset: AudioAsset, fields: Partial<Clip> = {}): Clip {
   return {
@@ -109,9 +114,7 @@ export function createClip(asset: AudioAsset, fields: Partial<Clip> = {}): Clip 
     fadeInSec: 0,
     fadeOutSec: 0,
     mute: false,
-    // Stems come from audio that has already passed through the filter.
-    interferenceFilterEnabled: asset.source !== 'separation',
-    humFilterEnabled: false,
+    ...getDefaultFilters(asset),
     effects: [],
     noteMap: { polyphonic: false, notes: null, silencesGaps: false },
     chordCorrections: [],

@@ -28,6 +28,7 @@ export function createAsset(fields: Partial<AudioAsset> = {}): AudioAsset {
     channels: 1,
     sampleRate: 44100,
     originalName: 'Take.wav',
+    overviewPeaks: [0.2, 0.8, 0.5, 0.1],
     ...fields,
   };
 }
