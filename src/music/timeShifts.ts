@@ -33,7 +33,7 @@ function getGrowthSec(note: Note): number {
 }
 
 /** Returns by how much the gap after `note` can shrink. */
-function getSlackSec(note: Note, next: Note): number {
+export function getSlackSec(note: Note, next: Note): number {
   return areNotesConnected(note, next) ? 0 : getGapSec(note, next) - MINIMUM_GAP_SEC;
 }
 
