@@ -22,6 +22,14 @@ export function getChordTones({ root, quality }: Chord): number[] {
   return CHORD_INTERVALS[quality].map(interval => getPitchClass(root + interval));
 }
 
+/** Returns the chord with these tones, root first. A seventh that no quality has is left out. */
+export function findChordWithTones(tones: readonly number[]): Chord | undefined {
+  const intervals = tones.map(tone => getPitchClass(tone - tones[0])).join();
+  const quality = CHORD_QUALITIES.find(name => CHORD_INTERVALS[name].join() === intervals);
+  if (quality) return { root: getPitchClass(tones[0]), quality };
+  return tones.length > 3 ? findChordWithTones(tones.slice(0, 3)) : undefined;
+}
+
 export function isChordTone(pitch: number, { root, quality }: Chord): boolean {
   return CHORD_INTERVALS[quality].includes(getPitchClass(pitch - root));
 }

@@ -13,9 +13,9 @@ const MAX_NOTE_WEIGHT_SEC = 2;
 const SCALE_PRIORS: [ScaleName, number][] = [
   ['major', 0],
   ['minor', -0.01],
-  ['harmonicMinor', -0.06],
-  ['mixolydian', -0.08],
-  ['dorian', -0.08],
+  ['harmonicMinor', -0.055],
+  ['mixolydian', -0.06],
+  ['dorian', -0.06],
   ['phrygian', -0.16],
   ['lydian', -0.16],
 ];
@@ -29,14 +29,14 @@ const LAST_NOTE_BONUS = 0.05;
 /** When the best scale holds less of the music than this, no scale describes it. */
 const MIN_SCALE_COVERAGE = 0.72;
 
-interface WeightedPitch {
+interface TimedPitch {
   pitch: number;
   startSec: number;
   endSec: number;
 }
 
 /** Removes the common tuning offset, so that a singer who is 40 cents flat stays in one key. */
-function listPitches(notes: readonly Note[]): WeightedPitch[] {
+function listPitches(notes: readonly Note[]): TimedPitch[] {
   const offset = measureTuningOffset(notes).semitones;
   return notes.filter(isSoundingPitch).map(note => ({
     pitch: Math.round(getEditedMidi(note) - offset),
@@ -45,7 +45,7 @@ function listPitches(notes: readonly Note[]): WeightedPitch[] {
   }));
 }
 
-function measurePitchClassShares(pitches: readonly WeightedPitch[]): number[] {
+function measurePitchClassShares(pitches: readonly TimedPitch[]): number[] {
   const durationsSec = PITCH_CLASSES.map(() => 0);
   for (const { pitch, startSec, endSec } of pitches) {
     durationsSec[getPitchClass(pitch)] += endSec - startSec;
@@ -55,7 +55,7 @@ function measurePitchClassShares(pitches: readonly WeightedPitch[]): number[] {
 }
 
 /** Returns the pitch class of the lowest note that overlaps `reference`. */
-function findBassPitchClass(pitches: readonly WeightedPitch[], reference: WeightedPitch): number {
+function findBassPitchClass(pitches: readonly TimedPitch[], reference: TimedPitch): number {
   const middleSec = (reference.startSec + reference.endSec) / 2;
   const sounding = pitches.filter(note => note.startSec <= middleSec && middleSec <= note.endSec);
   return getPitchClass(findMinimum(sounding, note => note.pitch).pitch);
