@@ -2,6 +2,12 @@ import { createId } from '../../model/id';
 import { AppError } from '../AppError';
 import type { AudioEngine } from '../interfaces/AudioEngine';
 
+export interface JobOptions {
+  signal?: AbortSignal;
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 /**
  * Calls `startJob` with a new job id and cancels that job when `signal` aborts. A cancelled job
  * rejects with the error code `cancelled`.

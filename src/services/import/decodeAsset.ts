@@ -1,16 +1,10 @@
 import type { AudioAsset } from '../../model/asset';
 import { getDefaultFilters } from '../../model/project';
 import { createAssetInput } from '../engine/createMix';
-import { runEngineJob } from '../engine/engineJob';
+import { runEngineJob, type JobOptions } from '../engine/engineJob';
 import type { Services } from '../interfaces/Services';
 
 const OVERVIEW_PEAK_COUNT = 256;
-
-export interface JobOptions {
-  signal?: AbortSignal;
-  /** Receives a fraction from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-}
 
 /** Decodes a file in the asset directory into the cache at `sampleRate`, and describes it. */
 export async function decodeAsset(

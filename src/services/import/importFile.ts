@@ -3,12 +3,12 @@ import type { AudioAsset } from '../../model/asset';
 import { MAX_IMPORT_BYTE_COUNT } from '../../model/limits';
 import { chooseProjectSampleRate } from '../../model/project';
 import { AppError } from '../AppError';
-import { runEngineJob } from '../engine/engineJob';
+import { runEngineJob, type JobOptions } from '../engine/engineJob';
 import type { IncomingFile } from '../interfaces/ImportSources';
 import type { Services } from '../interfaces/Services';
 import { createAssetLocation, deleteAssetFiles } from '../storage/assetFiles';
 import { computeDecodedByteCount, requireFreeSpace } from '../storage/freeSpace';
-import { decodeAsset, type JobOptions } from './decodeAsset';
+import { decodeAsset } from './decodeAsset';
 
 type ImportServices = Pick<Services, 'database' | 'engine' | 'files'>;
 

@@ -17,4 +17,6 @@ export interface Device {
   getRandomBytes(byteCount: number): Promise<Uint8Array>;
   /** `listener` is called when the app enters the background and when it returns. */
   addForegroundListener(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Takes over Android's back button until unsubscribed. The most recent listener is called. */
+  addBackListener(listener: () => void): Unsubscribe;
 }

@@ -40,6 +40,11 @@ export class AnalysisStore {
     return this.store.getState()[createKey(assetId, polyphonic)] ?? PENDING;
   }
 
+  getReadyAnalysis(assetId: string, polyphonic: boolean): Analysis | undefined {
+    const state = this.getAnalysisState(assetId, polyphonic);
+    return state.status === 'ready' ? state.analysis : undefined;
+  }
+
   /** Starts or joins the analysis, or retries it. Resolves to undefined if it does not finish. */
   async requestAnalysis(clip: Clip, polyphonic: boolean): Promise<Analysis | undefined> {
     const state = this.getAnalysisState(clip.assetId, polyphonic);

@@ -2,7 +2,6 @@ import type { Mix, TimeRange, TransportUpdate } from '@pitchloom/audio-engine';
 import { createStore } from 'zustand/vanilla';
 import type { Project } from '../../model/project';
 import { getProjectDurationSec } from '../../model/projectQueries';
-import { logFailure } from '../diagnosticLog';
 import { createMix } from '../engine/createMix';
 import type { Services } from '../interfaces/Services';
 import type { Unsubscribe } from '../interfaces/Unsubscribe';
@@ -131,7 +130,6 @@ export class Playback {
   }
 
   private reportFailure(error: unknown): void {
-    logFailure('playback', error);
     this.store.setState({ failure: { error } });
   }
 }

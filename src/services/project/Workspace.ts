@@ -12,6 +12,7 @@ import {
 import { loadProject } from '../storage/projectReader';
 import { saveProject } from '../storage/projectWriter';
 import { AnalysisStore } from './AnalysisStore';
+import { ContextDetector } from './ContextDetector';
 import { Playback } from './Playback';
 import { ProjectSession } from './ProjectSession';
 
@@ -19,6 +20,7 @@ export interface OpenProject {
   session: ProjectSession;
   playback: Playback;
   analyses: AnalysisStore;
+  contextDetector: ContextDetector;
 }
 
 /** Holds the open project's id. It is still set at launch if the process ended without closing. */
@@ -73,9 +75,10 @@ export class Workspace {
   async closeProject(): Promise<boolean> {
     const openProject = this.getOpenProject();
     if (!openProject) return true;
-    const { session, playback, analyses } = openProject;
+    const { session, playback, analyses, contextDetector } = openProject;
     this.store.setState({ openProject: null });
     playback.close();
+    contextDetector.close();
     analyses.close();
     session.cancelPreview();
     const isSaved = await session.autoSaver.saveNow();
@@ -109,7 +112,9 @@ export class Workspace {
     const session = this.sessions.get(projectId) ?? (await this.loadSession(projectId));
     this.sessions.set(projectId, session);
     const playback = new Playback(this.services, session);
-    const openProject = { session, playback, analyses: new AnalysisStore(this.services, session) };
+    const analyses = new AnalysisStore(this.services, session);
+    const contextDetector = new ContextDetector(this.services, session, analyses);
+    const openProject = { session, playback, analyses, contextDetector };
     this.store.setState({ openProject });
     playback
       .waitUntilLoaded()

@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import type { ColorName } from '../theme/themes';
+
+interface WaveformProps {
+  peaks: readonly number[];
+  height: number;
+  color?: ColorName;
+  /** Bars outside this range of fractions are dimmed. */
+  activeStart?: number;
+  activeEnd?: number;
+  /** The amplitude of a full bar. The default is the highest peak. */
+  fullScale?: number;
+}
+
+const MIN_BAR_HEIGHT = 2;
+/** Keeps near-silence from being enlarged to full height. */
+const MIN_FULL_SCALE = 0.02;
+
+/** A thumbnail of up to about 100 bars. Plain views cost less in a list than a canvas per row. */
+export const Waveform = memo(function Waveform({
+  peaks,
+  height,
+  color = 'accent',
+  activeStart = 0,
+  activeEnd = 1,
+  fullScale = Math.max(MIN_FULL_SCALE, ...peaks),
+}: WaveformProps) {
+  return (
+    <Container aria-hidden style={{ height }}>
+      {peaks.map((peak, index) => {
+        const fraction = (index + 0.5) / peaks.length;
+        return (
+          <Bar
+            key={index}
+            $color={fraction >= activeStart && fraction <= activeEnd ? color : 'border'}
+            style={{
+              width: `${55 / peaks.length}%`,
+              height: Math.max(MIN_BAR_HEIGHT, Math.min(1, peak / fullScale) * height),
+            }}
+          />
+        );
+      })}
+    </Container>
+  );
+});
+
+const Container = styled.View`
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+`;
+
+const Bar = styled.View<{ $color: ColorName }>`
+  border-radius: 3px;
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
+`;

@@ -1,0 +1,21 @@
+export const LANGUAGES = ['en', 'es', 'de'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export interface Settings {
+  theme: 'dark' | 'light' | 'system';
+  language: Language | 'system';
+  hasSeenNoteHint: boolean;
+  /** Added to the latency that the audio device reports. */
+  recordingOffsetMs: number;
+  /** The endpoint that receives feedback. While it is empty, feedback opens the share sheet. */
+  feedbackUrl: string;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'dark',
+  language: 'system',
+  hasSeenNoteHint: false,
+  recordingOffsetMs: 0,
+  feedbackUrl: '',
+};

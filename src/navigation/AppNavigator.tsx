@@ -1,0 +1,50 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useAppRuntime } from '../contexts/AppContext';
+import { ImportScreen } from '../screens/Import/ImportScreen';
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import type { RouteParams } from './routes';
+import { renderModalLayout, renderScreenLayout } from './screenLayouts';
+import { useIncomingFiles } from './useIncomingFiles';
+import { usePlaybackFailureToast } from './usePlaybackFailureToast';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const RECOVERY_STATE = {
+  routes: [{ name: 'Library' }, { name: 'Editor', params: { isRecovered: true } }],
+};
+
+export function AppNavigator() {
+  const { workspace } = useAppRuntime();
+  const { isDark, colors } = useTheme();
+  const [initialState] = useState(() => (workspace.getOpenProject() ? RECOVERY_STATE : undefined));
+  const navigation = useNavigationContainerRef<RouteParams>();
+  useIncomingFiles(navigation);
+  usePlaybackFailureToast();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer ref={navigation} theme={theme} initialState={initialState}>
+      {/* The editors are dragged sideways, so only a swipe from the edge goes back. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Stack.Group screenLayout={renderScreenLayout}>
+          <Stack.Screen name="Library" component={LibraryScreen} />
+        </Stack.Group>
+        <Stack.Group
+          screenLayout={renderModalLayout}
+          screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}
+        >
+          <Stack.Screen name="Import" component={ImportScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
