@@ -1,0 +1,12 @@
+export class Emitter<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  addListener = (listener: (value: Value) => void) => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit = (value: Value) => [...this.listeners].forEach(listener => listener(value));
+}
