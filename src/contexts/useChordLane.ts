@@ -18,9 +18,14 @@ const MAX_PREVIEW_NOTE_COUNT = 2000;
 export function useChordLane(openClipId?: string): LaneChord[] {
   const { analyses } = useOpenProject();
   const context = useCommittedMusicalContext();
-  const readyAnalyses = useStore(
+  const assets = useCommittedProject(project => project.assets);
+  const notesByAssetId = useStore(
     analyses.store,
-    useShallow(states => Object.values(states).filter(state => state.status === 'ready')),
+    useShallow(() =>
+      Object.fromEntries(
+        Object.keys(assets).map(id => [id, analyses.getReadyAnalysis(id, true)?.notes]),
+      ),
+    ),
   );
 
   function selectTrack(project: Project) {
@@ -31,13 +36,10 @@ export function useChordLane(openClipId?: string): LaneChord[] {
   const clips = useCommittedProject(project => selectTrack(project)?.clips);
   const previewClips = useProject(project => selectTrack(project)?.clips);
 
-  const createLane = useMemo(() => {
-    const getNotes = (assetId: string) => analyses.getReadyAnalysis(assetId, true)?.notes;
-    return (laneClips: typeof clips) =>
-      readyAnalyses.length > 0 && laneClips ? createTrackLane(laneClips, getNotes, context) : [];
-  }, [analyses, context, readyAnalyses]);
-
-  const lane = useMemo(() => createLane(clips), [clips, createLane]);
+  const lane = useMemo(
+    () => createTrackLane(clips ?? [], notesByAssetId, context),
+    [clips, context, notesByAssetId],
+  );
   return useMemo(() => {
     if (!previewClips || previewClips === clips) return lane;
     const noteCount = previewClips.reduce(
@@ -45,6 +47,6 @@ export function useChordLane(openClipId?: string): LaneChord[] {
       0,
     );
     if (noteCount > MAX_PREVIEW_NOTE_COUNT) return lane;
-    return markPreviewChords(lane, createLane(previewClips));
-  }, [clips, createLane, lane, previewClips]);
+    return markPreviewChords(lane, createTrackLane(previewClips, notesByAssetId, context));
+  }, [clips, context, lane, notesByAssetId, previewClips]);
 }

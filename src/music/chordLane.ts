@@ -4,6 +4,7 @@ import type { Note } from '../model/note';
 import type { Clip } from '../model/project';
 import { convertAssetToProjectSec, convertProjectToAssetSec } from '../model/projectQueries';
 import { detectChords } from './chordDetection';
+import { areChordsEqual, findSegmentAt } from './chords';
 import { placeClipNotes } from './noteRanges';
 import { findFirstIndex } from './search';
 
@@ -17,6 +18,11 @@ export interface LaneChord extends ChordSegment {
   isCorrected: boolean;
   /** The chord that an open panel would change this one to. */
   previewChord?: Chord;
+}
+
+/** Identifies a chord of the lane across renders. */
+export function getSegmentKey({ clipId, startSec, chord }: LaneChord): string {
+  return [clipId, startSec, chord.root, chord.quality].join();
 }
 
 function limitSegment<Segment extends TimeRange>(
@@ -82,6 +88,49 @@ export function createClipLane(clip: Clip, detectedChords: readonly ChordSegment
       startSec: convertAssetToProjectSec(clip, segment.startSec),
       endSec: convertAssetToProjectSec(clip, segment.endSec),
     }));
+}
+
+/** Several screens show the lane of one immutable note list, which is named only once. */
+const detectionsByNotes = new WeakMap<
+  readonly Note[],
+  { inputs: string; chords: ChordSegment[] }
+>();
+
+function getClipChords(clip: Clip, notes: readonly Note[], context: MusicalContext) {
+  const { referenceHz, bpm, gridOffsetSec, beatsPerBar } = context;
+  const { startSec, inSec, outSec } = clip;
+  const inputs = [referenceHz, bpm, gridOffsetSec, beatsPerBar, startSec, inSec, outSec].join();
+  const cached = detectionsByNotes.get(notes);
+  if (cached?.inputs === inputs) return cached.chords;
+  const chords = detectClipChords(clip, notes, context);
+  detectionsByNotes.set(notes, { inputs, chords });
+  return chords;
+}
+
+/** `notesByAssetId` holds the notes of each finished polyphonic analysis. */
+export function createTrackLane(
+  clips: readonly Clip[],
+  notesByAssetId: Record<string, readonly Note[] | undefined>,
+  context: MusicalContext,
+): LaneChord[] {
+  return clips.reduce<LaneChord[]>((lane, clip) => {
+    const editedNotes = clip.noteMap.polyphonic ? clip.noteMap.notes : null;
+    const notes = editedNotes ?? notesByAssetId[clip.assetId];
+    if (clip.mute || !notes) return lane;
+    return overlaySegments(lane, createClipLane(clip, getClipChords(clip, notes, context)));
+  }, []);
+}
+
+/** Sets `previewChord` wherever `previewLane` names another chord. */
+export function markPreviewChords(
+  lane: readonly LaneChord[],
+  previewLane: readonly ChordSegment[],
+): LaneChord[] {
+  return lane.map(segment => {
+    const previewChord = findSegmentAt(previewLane, (segment.startSec + segment.endSec) / 2)?.chord;
+    const isChanged = previewChord && !areChordsEqual(previewChord, segment.chord);
+    return isChanged ? { ...segment, previewChord } : segment;
+  });
 }
 
 /** Returns a lane segment in the asset time of `clip`. */

@@ -34,8 +34,10 @@ export function getHeptatonicKey(key: Key): Key {
   return { tonic: key.tonic, scale: HEPTATONIC_PARENTS[key.scale] ?? key.scale };
 }
 
-export function areKeysEqual(left: Key, right: Key): boolean {
-  return left.tonic === right.tonic && left.scale === right.scale;
+/** Returns the minor key on the tonic of a major key, and the major key on that of a minor one. */
+export function getParallelKey(key: Key): Key {
+  const hasMajorThird = SCALE_INTERVALS[key.scale].includes(4);
+  return { tonic: key.tonic, scale: hasMajorThird ? 'minor' : 'major' };
 }
 
 /** Returns the degree of an integer pitch, from 0 for the tonic, or -1 outside the scale. */

@@ -75,6 +75,10 @@ export function formatPitch(pitch: number, key: Key, notation?: PitchNotation): 
   return `${formatPitchClass(pitch, key, notation)}${Math.floor(naturalPitch / 12) - 1}`;
 }
 
+export function getChordSuffix(quality: ChordQuality): string {
+  return CHORD_SUFFIXES[quality];
+}
+
 /** Returns a chord symbol, such as "F♯m7". */
 export function formatChord(chord: Chord, key: Key, notation?: PitchNotation): string {
   return formatPitchClass(chord.root, key, notation) + CHORD_SUFFIXES[chord.quality];

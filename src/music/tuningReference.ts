@@ -1,6 +1,10 @@
+import type { NumberRange } from '../model/limits';
 import { DEFAULT_MUSICAL_CONTEXT } from '../model/musicalContext';
 import type { Note } from '../model/note';
 import { getReferenceHz } from './pitch';
+
+/** A semitone around 440 Hz, from baroque pitch upwards. */
+export const REFERENCE_HZ_RANGE: NumberRange = { min: 415, max: 466 };
 
 /** Fewer notes cannot tell a tuning from chance. */
 const MIN_NOTE_COUNT = 8;

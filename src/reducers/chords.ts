@@ -8,6 +8,7 @@ import { findChordWithTones, getChordTones } from '../music/chords';
 import { getNoteIds, placeClipNotes } from '../music/noteRanges';
 import { getNotePitch, isSoundingPitch } from '../music/pitch';
 import { mapPitchToKey, revoicePitches, type Voicing } from '../music/voicing';
+import { setContextOverrides } from './musicalContext';
 import { applyNoteEdits, setClipNotes } from './notes';
 
 /** A note belongs to the chord at this time after its attack, which allows for an early strum. */
@@ -23,6 +24,12 @@ function shiftPitches(
     const pitch = Math.round(getNotePitch(note, referenceHz));
     return { pitchOffsetCents: note.pitchOffsetCents + 100 * (getNewPitch(pitch) - pitch) };
   });
+}
+
+/** `after` must list the same notes as `before`. */
+export function countMovedNotes(before: readonly Note[], after: readonly Note[]): number {
+  return after.filter((note, index) => note.pitchOffsetCents !== before[index].pitchOffsetCents)
+    .length;
 }
 
 /** Returns the sounding notes of the chord in `range`, which is in asset time. */
@@ -72,7 +79,7 @@ export function setClipKey(draft: Project, clipId: string, notes: readonly Note[
     const mappedChord = findChordWithTones(tones);
     return mappedChord ? [{ startSec, endSec, chord: mappedChord }] : [];
   });
-  draft.contextOverrides.key = to;
+  setContextOverrides(draft, { key: to });
 }
 
 /** Names the chord of `segment`, in asset time, in place of the detected or corrected name. */

@@ -17,7 +17,8 @@ export const TUNE_PRESETS = {
   hard: { pitchPct: 100, driftPct: 100, flattensVibrato: true },
 } as const satisfies Record<string, TuneSettings>;
 
-export type TunePreset = keyof typeof TUNE_PRESETS;
+export const TUNE_PRESET_NAMES = ['natural', 'tight', 'hard'] as const;
+export type TunePreset = (typeof TUNE_PRESET_NAMES)[number];
 
 /** The deviation that Tune accepts shrinks from this value at 0% to none at 100%. */
 const MAX_TOLERANCE_CENTS = 50;
@@ -34,6 +35,17 @@ function getCorrectionCents(note: Note, pitchPct: number, context: TuningContext
   const toleranceCents = MAX_TOLERANCE_CENTS * (1 - pitchPct / 100);
   if (Math.abs(deviationCents) <= toleranceCents + NEGLIGIBLE_CENTS) return 0;
   return Math.sign(deviationCents) * toleranceCents * RESIDUAL_FRACTION - deviationCents;
+}
+
+export function findTunePreset(settings: TuneSettings): TunePreset | undefined {
+  return TUNE_PRESET_NAMES.find(name => {
+    const { pitchPct, driftPct, flattensVibrato } = TUNE_PRESETS[name];
+    return (
+      pitchPct === settings.pitchPct &&
+      driftPct === settings.driftPct &&
+      flattensVibrato === settings.flattensVibrato
+    );
+  });
 }
 
 /** Returns the notes that Tune works on: the selection, or else all that are not tuned manually. */
