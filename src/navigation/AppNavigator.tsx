@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useAppRuntime } from '../contexts/AppContext';
+import { EditorScreen } from '../screens/Editor/EditorScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import type { RouteParams } from './routes';
@@ -37,6 +38,7 @@ export function AppNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Group screenLayout={renderScreenLayout}>
           <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
         </Stack.Group>
         <Stack.Group
           screenLayout={renderModalLayout}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Header } from '../../components/Header';
+import { HistoryButtons } from '../../components/HistoryButtons';
+import { IconButton } from '../../components/IconButton';
+import { useOpenProject, useProject } from '../../contexts/ProjectContext';
+import { useMusicalContext } from '../../contexts/useMusicalContext';
+import { useFormatters } from '../../i18n/formatters';
+import { getProjectDurationSec } from '../../model/projectQueries';
+
+interface EditorHeaderProps extends PropsWithChildren {
+  onShowSettings: () => void;
+}
+
+/** `children` go between the title and the buttons. */
+export function EditorHeader({ onShowSettings, children }: EditorHeaderProps) {
+  const { t } = useTranslation('editor');
+  const navigation = useNavigation();
+  const { formatBpm } = useFormatters();
+  const title = useProject(project => project.title);
+  const hasAudio = useProject(project => getProjectDurationSec(project) > 0);
+  const { bpm, beatsPerBar, beatUnit } = useMusicalContext();
+  const saveStatus = useStore(useOpenProject().session.autoSaver.store, state => state.status);
+  const details = [formatBpm(bpm), `${beatsPerBar}/${beatUnit}`, t(`saveStatus.${saveStatus}`)];
+  return (
+    <Header
+      title={title}
+      subtitle={details.join(' · ')}
+      titleAction={{ label: t('projectSettings'), onPress: onShowSettings }}
+    >
+      {children}
+      <HistoryButtons />
+      <IconButton
+        icon="export-variant"
+        label={t('export')}
+        color="accent"
+        isDisabled={!hasAudio}
+        onPress={() => navigation.navigate('Export')}
+      />
+    </Header>
+  );
+}
