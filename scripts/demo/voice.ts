@@ -21,11 +21,11 @@ import {
 const OPEN_QUOTIENT = 0.68;
 /** Sub-samples per frame, which suppress the aliasing of the glottal closure. */
 const OVERSAMPLING = 8;
-const SPECTRAL_TILT_HZ = 1800;
+const SPECTRAL_TILT_HZ = 4000;
 const JITTER = 0.002;
 const SHIMMER = 0.025;
 const PERTURBATION_SEC = 0.005;
-const ASPIRATION_GAIN = 0.02;
+const ASPIRATION_GAIN = 0.03;
 
 const FORMANT_BANDWIDTHS_HZ = [95, 110, 170];
 const UPPER_FORMANTS_HZ = [3750, 4800, 6100, 7400, 8800, 10300, 12000, 14000];
@@ -34,7 +34,7 @@ const UPPER_FORMANT_Q = 9;
 const LEVELING_SEC = 0.08;
 
 const SIBILANT_PEAKS_HZ: Record<Sibilant, number[]> = { s: [6400, 9000], sh: [3100, 5600] };
-const SIBILANT_GAIN = 0.3;
+const SIBILANT_GAIN = 0.22;
 const BREATH_PEAKS_HZ = [1500, 2900];
 const BREATH_GAIN = 0.045;
 const NOISE_PEAK_Q = 3;
