@@ -1,4 +1,4 @@
-/** Synthesises the demo song into assets/demo. Needs the ffmpeg command. */
+/** Synthesises the demo song into assets/bundled. Needs the ffmpeg command. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
@@ -7,7 +7,7 @@ import { synthesizePiano } from './piano';
 import { createRandom, FRAME_COUNT, SAMPLE_RATE, type Signal } from './signal';
 import { synthesizeVoice } from './voice';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/demo');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/bundled');
 const VOICE_SEED = 92;
 const PIANO_SEED = 57;
 /** Their sum leaves headroom, so the demo plays without the limiter. */
