@@ -9,6 +9,11 @@ export type JobState<Result> =
   | { status: 'done'; result: Result }
   | { status: 'failed'; error: unknown };
 
+export const INTERRUPTED_JOB_STATE = {
+  status: 'failed',
+  error: new Error('The process ended during the job'),
+} as const;
+
 export interface Job<Result> {
   state: JobState<Result>;
   /** Resolves to the result, or to undefined after a failure or cancellation. */
@@ -18,8 +23,11 @@ export interface Job<Result> {
 }
 
 /** Tracks one long operation at a time. The screen stays on, and unmounting cancels it. */
-export function useJob<Result>(operation: string): Job<Result> {
-  const [state, setState] = useState<JobState<Result>>({ status: 'idle' });
+export function useJob<Result>(
+  operation: string,
+  initialState: JobState<Result> = { status: 'idle' },
+): Job<Result> {
+  const [state, setState] = useState(initialState);
   const activeController = useRef<AbortController | null>(null);
   useKeepAwake(state.status === 'running');
   useEffect(() => () => activeController.current?.abort(), []);

@@ -5,3 +5,17 @@ export function normalizeName(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' ').trim());
   return characters.slice(0, MAX_NAME_LENGTH).join('').trim();
 }
+
+/** Separators, characters that some file system reserves, and control or direction characters. */
+const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+/** At four UTF-8 bytes each, this leaves room for an extension within the limit of 255 bytes. */
+const MAX_FILE_NAME_LENGTH = 56;
+
+/** Returns `text` as one path component that is neither hidden nor relative. It may be empty. */
+export function createSafeFileName(text: string): string {
+  const name = normalizeName(text.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ')).replace(/^[. ]+/, '');
+  return Array.from(name)
+    .slice(0, MAX_FILE_NAME_LENGTH)
+    .join('')
+    .replace(/[. ]+$/, '');
+}

@@ -11,6 +11,10 @@ import { useAppRuntime } from '../contexts/AppContext';
 import { EditorScreen } from '../screens/Editor/EditorScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { ExportScreen } from '../screens/Export/ExportScreen';
+import { RecordingScreen } from '../screens/Recording/RecordingScreen';
+import { RingtoneScreen } from '../screens/Ringtone/RingtoneScreen';
+import { SeparationScreen } from '../screens/Separation/SeparationScreen';
 import type { RouteParams } from './routes';
 import { renderModalLayout, renderScreenLayout } from './screenLayouts';
 import { useIncomingFiles } from './useIncomingFiles';
@@ -38,6 +42,9 @@ export function AppNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Group screenLayout={renderScreenLayout}>
           <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen name="Ringtone" component={RingtoneScreen} />
+          <Stack.Screen name="Recording" component={RecordingScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
         </Stack.Group>
         <Stack.Group
@@ -45,6 +52,7 @@ export function AppNavigator() {
           screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}
         >
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Separation" component={SeparationScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

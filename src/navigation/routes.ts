@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IncomingFile } from '../services/interfaces/ImportSources';
+import type { JobData } from '../services/storage/jobRecords';
 
 export type RouteParams = {
   Library: undefined;
@@ -11,8 +12,9 @@ export type RouteParams = {
   /** Without `clipId`, the sheet shows the whole mix only. */
   Effects: { clipId?: string };
   Recording: undefined;
-  Separation: { clipId?: string };
-  Export: undefined;
+  /** `interruptedJob` opens these two screens on their failure state, ready for Retry. */
+  Separation: { clipId?: string; interruptedJob?: JobData['separation'] };
+  Export: { interruptedJob?: JobData['export'] } | undefined;
   Ringtone: undefined;
   Settings: undefined;
   Tutorial: undefined;

@@ -35,7 +35,7 @@ export async function deleteOrphanedAssetFiles(services: StorageServices): Promi
   const rows = await services.database.executeQuery<{ file_uri: string }>(
     `SELECT file_uri FROM assets
       UNION SELECT json_extract(data, '$.fileUri') FROM jobs
-        WHERE kind = 'recording' AND status = 'failed'`,
+        WHERE kind = 'recording' AND status = 'interrupted'`,
   );
   const usedFileUris = new Set(rows.map(row => row.file_uri));
   for (const { name } of await services.files.listFiles(getDirectories(services.files).assets)) {

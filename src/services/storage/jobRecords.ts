@@ -1,7 +1,10 @@
 import type { ExportFormat, TimeRange } from '@pitchloom/audio-engine';
+import { getErrorCode } from '../AppError';
+import { logFailure } from '../diagnosticLog';
 import type { Database } from '../interfaces/Database';
 
-export type JobStatus = 'running' | 'done' | 'failed' | 'cancelled';
+/** `interrupted` is a job that ended with its process and that the user has not been shown. */
+export type JobStatus = 'running' | 'done' | 'failed' | 'cancelled' | 'interrupted';
 
 export interface ExportSettings {
   format: ExportFormat;
@@ -16,7 +19,7 @@ export interface ExportSettings {
 export interface JobData {
   export: ExportSettings;
   separation: { clipId: string; karaokeEnabled: boolean };
-  recording: { fileUri: string; startSec: number };
+  recording: { assetId: string; fileUri: string; startSec: number; trackName: string };
 }
 
 export interface JobRecord<Kind extends keyof JobData> {
@@ -50,6 +53,40 @@ export async function loadJobRecord<Kind extends keyof JobData>(
 }
 
 /** Called at launch, when a job that is still marked as running has ended with its process. */
-export async function failInterruptedJobs(database: Database): Promise<void> {
-  await database.executeQuery("UPDATE jobs SET status = 'failed' WHERE status = 'running'");
+export async function markInterruptedJobs(database: Database): Promise<void> {
+  await database.executeQuery("UPDATE jobs SET status = 'interrupted' WHERE status = 'running'");
+}
+
+/** Runs a job and records its status. A failure to write the record does not stop the job. */
+export async function runRecordedJob<Kind extends keyof JobData, Result>(
+  database: Database,
+  projectId: string,
+  { kind, data }: { kind: Kind; data: JobData[Kind] },
+  runJob: () => Promise<Result>,
+): Promise<Result> {
+  const saveStatus = (status: JobStatus) =>
+    saveJobRecord(database, projectId, kind, { status, data }).catch(error =>
+      logFailure('saveJobRecord', error),
+    );
+  await saveStatus('running');
+  try {
+    const result = await runJob();
+    await saveStatus('done');
+    return result;
+  } catch (error) {
+    await saveStatus(getErrorCode(error) === 'cancelled' ? 'cancelled' : 'failed');
+    throw error;
+  }
+}
+
+/** Returns the data of an interrupted job once, and marks that job as failed. */
+export async function takeInterruptedJob<Kind extends keyof JobData>(
+  database: Database,
+  projectId: string,
+  kind: Kind,
+): Promise<JobData[Kind] | undefined> {
+  const record = await loadJobRecord(database, projectId, kind);
+  if (record?.status !== 'interrupted') return undefined;
+  await saveJobRecord(database, projectId, kind, { ...record, status: 'failed' });
+  return record.data;
 }

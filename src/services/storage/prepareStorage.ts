@@ -1,7 +1,7 @@
 import type { Services } from '../interfaces/Services';
 import { deleteOrphanedAssetFiles } from './assetFiles';
 import { getDirectories } from './directories';
-import { failInterruptedJobs } from './jobRecords';
+import { markInterruptedJobs } from './jobRecords';
 import { prepareDatabase } from './migrations';
 
 /** Runs once at launch, before anything else reads or writes storage. */
@@ -9,7 +9,7 @@ export async function prepareStorage(services: Pick<Services, 'database' | 'engi
   const { database, engine, files } = services;
   const directories = getDirectories(files);
   await prepareDatabase(database);
-  await failInterruptedJobs(database);
+  await markInterruptedJobs(database);
   await files.deletePath(directories.temporary);
   await files.createDirectory(directories.temporary);
   await files.createDirectory(directories.assets);
