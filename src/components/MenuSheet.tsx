@@ -11,6 +11,8 @@ export interface MenuItem {
   onPress: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Draws a divider above the item. */
+  startsGroup?: boolean;
 }
 
 interface MenuSheetProps {
@@ -25,11 +27,12 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   return (
     <ModalSheet {...sheetProps}>
       <Column>
-        {items.map(({ icon, label, onPress, isDestructive, isDisabled }) => (
+        {items.map(({ icon, label, onPress, isDestructive, isDisabled, startsGroup }) => (
           <Item
             key={label}
             aria-label={label}
             disabled={isDisabled}
+            $startsGroup={startsGroup}
             onPress={() => {
               sheetProps.onClose();
               onPress();
@@ -44,9 +47,11 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   );
 }
 
-const Item = styled(Touchable)`
+const Item = styled(Touchable)<{ $startsGroup?: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: 14px;
   min-height: 48px;
+  border-top-width: ${({ $startsGroup }) => ($startsGroup ? 1 : 0)}px;
+  border-color: ${({ theme }) => theme.colors.border};
 `;

@@ -24,6 +24,8 @@ export interface Clip {
   chordCorrections: ChordSegment[];
 }
 
+export type ClipTiming = Pick<Clip, 'startSec' | 'inSec' | 'outSec'>;
+
 export type TrackKind = 'audio' | 'vocals' | 'backing' | 'recording' | 'harmony';
 
 export interface Track {

@@ -1,5 +1,5 @@
 import type { AudioAsset } from './asset';
-import type { Clip, Project, Track } from './project';
+import type { Clip, ClipTiming, Project, Track } from './project';
 
 export interface ClipLocation {
   track: Track;
@@ -37,7 +37,8 @@ export function listClips(project: Project): Clip[] {
   return project.tracks.flatMap(track => track.clips);
 }
 
-export function getClipEndSec(clip: Clip): number {
+export function getClipEndSec(clip: ClipTiming): number {
+  'worklet';
   return clip.startSec + clip.outSec - clip.inSec;
 }
 
@@ -45,7 +46,7 @@ export function convertAssetToProjectSec(clip: Clip, assetSec: number): number {
   return clip.startSec + assetSec - clip.inSec;
 }
 
-export function convertProjectToAssetSec(clip: Clip, projectSec: number): number {
+export function convertProjectToAssetSec(clip: ClipTiming, projectSec: number): number {
   return clip.inSec + projectSec - clip.startSec;
 }
 

@@ -9,9 +9,11 @@ import { useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useAppRuntime } from '../contexts/AppContext';
 import { EditorScreen } from '../screens/Editor/EditorScreen';
+import { EffectsScreen } from '../screens/Effects/EffectsScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { ExportScreen } from '../screens/Export/ExportScreen';
+import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
 import { RecordingScreen } from '../screens/Recording/RecordingScreen';
 import { RingtoneScreen } from '../screens/Ringtone/RingtoneScreen';
 import { SeparationScreen } from '../screens/Separation/SeparationScreen';
@@ -46,12 +48,14 @@ export function AppNavigator() {
           <Stack.Screen name="Recording" component={RecordingScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         </Stack.Group>
         <Stack.Group
           screenLayout={renderModalLayout}
           screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}
         >
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Effects" component={EffectsScreen} />
           <Stack.Screen name="Separation" component={SeparationScreen} />
         </Stack.Group>
       </Stack.Navigator>

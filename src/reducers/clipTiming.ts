@@ -1,7 +1,5 @@
 import { clampNumber, type NumberRange } from '../model/limits';
-import type { Clip } from '../model/project';
-
-export type ClipTiming = Pick<Clip, 'startSec' | 'inSec' | 'outSec'>;
+import type { ClipTiming } from '../model/project';
 
 export type RangeEdge = 'start' | 'end';
 

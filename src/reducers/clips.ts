@@ -19,7 +19,7 @@ export type FadeField = 'fadeInSec' | 'fadeOutSec';
 
 export const CLIP_GAIN_RANGE_DB = { min: -24, max: 12 };
 
-export function addClip(draft: Project, trackId: string, clip: Clip): void {
+function addClip(draft: Project, trackId: string, clip: Clip): void {
   getTrack(draft, trackId).clips.push(clip);
 }
 
@@ -51,6 +51,14 @@ export function trimClip(draft: Project, clipId: string, edge: RangeEdge, timeSe
   const excessRatio = Math.max(1, (clip.fadeInSec + clip.fadeOutSec) / lengthSec);
   clip.fadeInSec /= excessRatio;
   clip.fadeOutSec /= excessRatio;
+}
+
+/** Undoes all trimming. The clip moves later if its audio would otherwise start before time 0. */
+export function restoreClipLength(draft: Project, clipId: string): void {
+  const { clip } = getClip(draft, clipId);
+  clip.startSec = Math.max(0, clip.startSec - clip.inSec);
+  clip.inSec = 0;
+  clip.outSec = getAsset(draft, clip.assetId).durationSec;
 }
 
 export function canCropClip(clip: Clip, startSec: number, endSec: number): boolean {

@@ -1,5 +1,10 @@
-import type { ChorusSettings, EffectType, ReverbSettings } from '@pitchloom/audio-engine';
-import { EFFECT_DEFINITIONS, type ClipEffect, type EffectParameter } from '../model/effects';
+import type { EffectType } from '@pitchloom/audio-engine';
+import {
+  EFFECT_DEFINITIONS,
+  type ClipEffect,
+  type EffectParameter,
+  type GlobalFx,
+} from '../model/effects';
 import { clampNumber, TEMPO_PCT_RANGE } from '../model/limits';
 import type { Project } from '../model/project';
 import { getClip } from '../model/projectQueries';
@@ -14,6 +19,8 @@ export const EFFECT_ORDER: readonly EffectType[] = [
   'echo',
   'reverb',
 ];
+
+export type MixEffectName = 'chorus' | 'reverb';
 
 export type EffectChanges = Partial<Pick<ClipEffect, 'wet' | 'enabled' | 'params'>>;
 
@@ -53,12 +60,12 @@ export function updateEffect(
   Object.assign(effect.params, params);
 }
 
-export function updateChorus(draft: Project, settings: Partial<ChorusSettings>): void {
-  Object.assign(draft.globalFx.chorus, settings);
-}
-
-export function updateReverb(draft: Project, settings: Partial<ReverbSettings>): void {
-  Object.assign(draft.globalFx.reverb, settings);
+export function updateMixEffect<Name extends MixEffectName>(
+  draft: Project,
+  name: Name,
+  settings: Partial<GlobalFx[Name]>,
+): void {
+  Object.assign(draft.globalFx[name], settings);
 }
 
 export function setTempoPct(draft: Project, tempoPct: number): void {

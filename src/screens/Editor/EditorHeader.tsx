@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Header } from '../../components/Header';
@@ -10,12 +9,7 @@ import { useMusicalContext } from '../../contexts/useMusicalContext';
 import { useFormatters } from '../../i18n/formatters';
 import { getProjectDurationSec } from '../../model/projectQueries';
 
-interface EditorHeaderProps extends PropsWithChildren {
-  onShowSettings: () => void;
-}
-
-/** `children` go between the title and the buttons. */
-export function EditorHeader({ onShowSettings, children }: EditorHeaderProps) {
+export function EditorHeader({ onShowSettings }: { onShowSettings: () => void }) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const { formatBpm } = useFormatters();
@@ -30,7 +24,6 @@ export function EditorHeader({ onShowSettings, children }: EditorHeaderProps) {
       subtitle={details.join(' · ')}
       titleAction={{ label: t('projectSettings'), onPress: onShowSettings }}
     >
-      {children}
       <HistoryButtons />
       <IconButton
         icon="export-variant"

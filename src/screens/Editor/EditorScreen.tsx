@@ -1,135 +1,135 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/layout';
-import { MenuSheet } from '../../components/MenuSheet';
-import { Notice } from '../../components/Notice';
-import { PlayButton } from '../../components/PlayButton';
-import { Screen, ScreenFooter, ScrollContent } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { ToolbarButton } from '../../components/ToolbarButton';
-import { Touchable } from '../../components/Touchable';
-import { Waveform } from '../../components/Waveform';
-import { useCommittedProject, useOpenProject } from '../../contexts/ProjectContext';
+import styled from 'styled-components/native';
+import { Column, ContentColumn, Divider } from '../../components/layout';
+import { Screen, useBottomPadding } from '../../components/Screen';
+import { showToast } from '../../components/Toast';
+import { useCommittedProject } from '../../contexts/ProjectContext';
 import { useContextDetection } from '../../contexts/useContextDetection';
-import { formatPosition } from '../../i18n/formatters';
-import { getAsset, getClipEndSec, listClips } from '../../model/projectQueries';
+import { useInterruptedWork } from '../../contexts/useInterruptedWork';
 import type { ScreenProps } from '../../navigation/routes';
-import { appendTrack } from '../../reducers/appendTrack';
-import { getTrackColor } from '../../theme/themes';
+import { useLayout } from '../../theme/useLayout';
+import { ClipToolbar } from './ClipToolbar';
+import { ControlDock } from './ControlDock';
+import type { Dialog } from './dialogs/dialog';
+import { EditorDialog } from './dialogs/EditorDialog';
 import { EditorHeader } from './EditorHeader';
+import { EditorNotices } from './EditorNotices';
+import { EmptyProject } from './EmptyProject';
+import { MixView } from './mix/MixView';
+import { ModeSwitch } from './ModeSwitch';
+import { EditorPanel, type PanelKind } from './panels/EditorPanel';
+import { Timeline } from './timeline/Timeline';
+import { TimelineTools } from './timeline/TimelineTools';
+import { useTimelineValues } from './timeline/timelineValues';
+import { TransportBar } from './TransportBar';
+import { useClipSelection } from './useClipSelection';
+import { usePlayhead } from './usePlayhead';
+import { useTrackLimit } from './useTrackLimit';
 
-export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
-  const { t } = useTranslation(['editor', 'common']);
-  const { session } = useOpenProject();
-  const project = useCommittedProject(current => current);
-  const [chosenClipId, setChosenClipId] = useState<string>();
-  const [menu, setMenu] = useState<'more' | 'add'>();
+export function EditorScreen({ route }: ScreenProps<'Editor'>) {
+  const { t } = useTranslation('editor');
+  const { isLandscape } = useLayout();
+  const bottomPadding = useBottomPadding();
+  const content = useCommittedProject(({ tracks, mode }) => (tracks.length > 0 ? mode : 'empty'));
+  const { selectedClipId, selectClip } = useClipSelection();
+  const timeline = useTimelineValues();
+  const playhead = usePlayhead();
+  const runWithinTrackLimit = useTrackLimit();
+  const [isSnapEnabled, setIsSnapEnabled] = useState(false);
+  const [dialog, setDialog] = useState<Dialog | null>(null);
+  const [panel, setPanel] = useState<PanelKind | null>(null);
   useContextDetection();
-  const clips = listClips(project);
-  const clipId = (clips.length === 1 ? clips[0] : clips.find(({ id }) => id === chosenClipId))?.id;
-  const closeMenu = () => setMenu(undefined);
+  useInterruptedWork();
+
+  // A panel closes with what it edits, which an undo or a tap beside the clip can take away.
+  if (panel && (content !== 'splice' || (panel !== 'loop' && !selectedClipId))) setPanel(null);
+
+  const showAddTrack = () => runWithinTrackLimit(() => setDialog({ kind: 'addAudio' }));
+  const showAddClip = useCallback(
+    (trackId: string) => setDialog({ kind: 'addAudio', trackId }),
+    [],
+  );
+  const showTrackMenu = useCallback((trackId: string) => setDialog({ kind: 'track', trackId }), []);
+
+  function toggleSnap() {
+    showToast(t(isSnapEnabled ? 'snapOff' : 'snapOn'));
+    setIsSnapEnabled(!isSnapEnabled);
+  }
+
+  const modeSwitch = content !== 'empty' && !panel && (
+    <ContentColumn>
+      <ModeSwitch />
+    </ContentColumn>
+  );
 
   return (
     <Screen>
-      <EditorHeader onShowSettings={() => setMenu('more')} />
-      <ScrollContent hasFooter>
-        {route.params?.isRecovered && <Notice color="accent" message={t('recovered')} />}
-        {project.tracks.map(track => (
-          <Column key={track.id} $gap={8}>
-            <Text>{track.name}</Text>
-            {track.clips.map(clip => (
-              <Touchable
-                key={clip.id}
-                aria-label={t('clipLabel', {
-                  track: track.name,
-                  start: formatPosition(clip.startSec),
-                  end: formatPosition(getClipEndSec(clip)),
-                })}
-                aria-selected={clip.id === clipId}
-                onPress={() => setChosenClipId(clip.id)}
-              >
-                <Waveform
-                  peaks={getAsset(project, clip.assetId).overviewPeaks}
-                  height={60}
-                  color={clip.id === clipId ? 'textPrimary' : getTrackColor(track.colorIndex)}
-                />
-              </Touchable>
-            ))}
-          </Column>
-        ))}
-        <Button label={t('addTrack')} onPress={() => setMenu('add')} />
-      </ScrollContent>
-      <ScreenFooter>
-        <Row>
-          <ToolbarButton
-            icon="music-note"
-            label={t('editNotes')}
-            isDisabled={!clipId}
-            onPress={() => clipId && navigation.navigate('NoteEditor', { clipId })}
-          />
-          <ToolbarButton
-            icon="creation-outline"
-            label={t('effects')}
-            onPress={() => navigation.navigate('Effects', { clipId })}
-          />
-          <ToolbarButton
-            icon="call-split"
-            label={t('separate')}
-            onPress={() => navigation.navigate('Separation', { clipId })}
-          />
-          <ToolbarButton
-            icon="dots-horizontal"
-            label={t('common:more')}
-            onPress={() => setMenu('more')}
-          />
-          <ToolbarButton
-            icon="record"
-            label={t('record')}
-            onPress={() => navigation.navigate('Recording')}
-          />
-          <PlayButton />
-        </Row>
-      </ScreenFooter>
-      {menu === 'more' && (
-        <MenuSheet
-          title={project.title}
-          onClose={closeMenu}
-          items={[
-            {
-              icon: 'bell-ring-outline',
-              label: t('makeRingtone'),
-              onPress: () => navigation.navigate('Ringtone'),
-            },
-          ]}
-        />
-      )}
-      {menu === 'add' && (
-        <MenuSheet
-          title={t('addTrack')}
-          onClose={closeMenu}
-          items={[
-            {
-              icon: 'tray-arrow-down',
-              label: t('importAudio'),
-              onPress: () => navigation.navigate('Import', { placement: { startSec: 0 } }),
-            },
-            {
-              icon: 'microphone',
-              label: t('recordTake'),
-              onPress: () => navigation.navigate('Recording'),
-            },
-            {
-              icon: 'plus',
-              label: t('emptyTrack'),
-              onPress: () =>
-                session.applyEdit('track.add', draft =>
-                  appendTrack(draft, { name: t('trackName', { number: draft.tracks.length + 1 }) }),
-                ),
-            },
-          ]}
+      <EditorHeader onShowSettings={() => setDialog({ kind: 'settings' })} />
+      <Body $isLandscape={isLandscape}>
+        <Column $flex style={isLandscape && { paddingBottom: bottomPadding }}>
+          <EditorNotices isRecovered={route.params?.isRecovered ?? false} />
+          {!isLandscape && modeSwitch}
+          {content === 'empty' && <EmptyProject onAddTrack={showAddTrack} />}
+          {content === 'mix' && <MixView playhead={playhead} selectedClipId={selectedClipId} />}
+          {content === 'splice' && (
+            <Timeline
+              timeline={timeline}
+              playhead={playhead}
+              selectedClipId={selectedClipId}
+              isSnapEnabled={isSnapEnabled}
+              onSelectClip={selectClip}
+              onShowTrackMenu={showTrackMenu}
+              onAddClip={showAddClip}
+            />
+          )}
+          {content === 'splice' && !panel && (
+            <TimelineTools
+              timeline={timeline}
+              playhead={playhead}
+              isSnapEnabled={isSnapEnabled}
+              onToggleSnap={toggleSnap}
+              onAddTrack={showAddTrack}
+            />
+          )}
+        </Column>
+        {panel && (
+          <EditorPanel kind={panel} clipId={selectedClipId} onClose={() => setPanel(null)} />
+        )}
+        {!panel && (
+          <ControlDock>
+            {isLandscape && modeSwitch}
+            {content === 'splice' && (
+              <ClipToolbar
+                clipId={selectedClipId}
+                onCrop={() => setPanel('crop')}
+                onShowMore={() => setDialog({ kind: 'more' })}
+              />
+            )}
+            <TransportArea>
+              {content === 'splice' && <Divider />}
+              <TransportBar playhead={playhead} />
+            </TransportArea>
+          </ControlDock>
+        )}
+      </Body>
+      {dialog && (
+        <EditorDialog
+          dialog={dialog}
+          selectedClipId={selectedClipId}
+          onShowDialog={setDialog}
+          onShowPanel={setPanel}
         />
       )}
     </Screen>
   );
 }
+
+const Body = styled.View<{ $isLandscape: boolean }>`
+  flex: 1;
+  flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'row' : 'column')};
+`;
+
+const TransportArea = styled.View`
+  margin-top: auto;
+`;
