@@ -92,7 +92,9 @@ export class PreviewDriver {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     // tsx wraps the functions that are sent to the page in calls to __name.
     await page.addInitScript('window.__name = value => value');
-    await page.addInitScript(`window.configurePreview = ${options.configurePage}`);
+    // The source text of a method is not an expression until its name is replaced.
+    const configureSource = String(options.configurePage).replace(/^configurePage\(/, 'function (');
+    await page.addInitScript(`window.configurePreview = ${configureSource}`);
     await page.goto(this.server.resolvedUrls!.local[0]);
     await page.waitForFunction('window.previewServices');
     return { page, touch: new Touch(session), pageErrors, getHost: () => host };

@@ -13,11 +13,18 @@ export function SliderRow(props: SliderProps) {
           {props.valueText}
         </Text>
       </Labels>
-      <Slider {...props} />
+      <FlushTrack>
+        <Slider {...props} />
+      </FlushTrack>
     </Column>
   );
 }
 
 const Labels = styled(Row)`
   margin-bottom: -6px;
+`;
+
+/** Aligns the track, rather than the thumb's extreme positions, with the labels. */
+const FlushTrack = styled.View`
+  margin: 0 -10px;
 `;

@@ -37,9 +37,9 @@ function ToastContent({ message, isError }: { message?: string; isError?: boolea
       <Icon
         name={isError ? 'alert-circle-outline' : 'information-outline'}
         size={20}
-        color={isError ? 'danger' : 'accent'}
+        color="background"
       />
-      <Text>{message}</Text>
+      <Text color="background">{message}</Text>
     </Container>
   );
 }
@@ -58,6 +58,5 @@ const Container = styled(Row)`
   max-width: 92%;
   padding: 12px 16px;
   border-radius: ${RADII.button}px;
-  border: 1px solid ${({ theme }) => theme.colors.border};
-  background-color: ${({ theme }) => theme.colors.surfaceRaised};
+  background-color: ${({ theme }) => theme.colors.textPrimary};
 `;

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import { clampNumber } from '../model/limits';
 import type { ColorName } from '../theme/themes';
 
 interface WaveformProps {
@@ -24,8 +25,9 @@ export const Waveform = memo(function Waveform({
   color = 'accent',
   activeStart = 0,
   activeEnd = 1,
-  fullScale = Math.max(MIN_FULL_SCALE, ...peaks),
+  fullScale = Math.max(...peaks),
 }: WaveformProps) {
+  const heightPerAmplitude = height / Math.max(MIN_FULL_SCALE, fullScale);
   return (
     <Container aria-hidden style={{ height }}>
       {peaks.map((peak, index) => {
@@ -36,7 +38,7 @@ export const Waveform = memo(function Waveform({
             $color={fraction >= activeStart && fraction <= activeEnd ? color : 'border'}
             style={{
               width: `${55 / peaks.length}%`,
-              height: Math.max(MIN_BAR_HEIGHT, Math.min(1, peak / fullScale) * height),
+              height: clampNumber(peak * heightPerAmplitude, MIN_BAR_HEIGHT, height),
             }}
           />
         );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { Badge } from '../../components/Badge';
 import { Divider, Row, Spacer } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useProject } from '../../contexts/ProjectContext';
@@ -30,7 +31,7 @@ const LEVEL_COLORS = { inTune: 'accent', slightlyOff: 'warning', farOff: 'danger
 /** Returns the recent pitches, 0 where unvoiced, and a centre row that follows the voice. */
 function usePitchTrace(recorder: Recorder, referenceSemitones: number) {
   const trace = useSharedValue<number[]>([]);
-  const [centerPitch, setCenterPitch] = useState(MIDDLE_C);
+  const [centerPitch, setCenterPitch] = useState<number>();
   useEffect(() => {
     let pitches: number[] = [];
     return recorder.store.subscribe(({ input: { pitchMidi } }) => {
@@ -40,11 +41,11 @@ function usePitchTrace(recorder: Recorder, referenceSemitones: number) {
       trace.set(pitches);
       if (!isStable) return;
       setCenterPitch(center =>
-        Math.abs(pitch - center) > ROW_OFFSETS[0] ? Math.round(pitch) : center,
+        center && Math.abs(pitch - center) < ROW_OFFSETS[0] ? center : Math.round(pitch),
       );
     });
   }, [recorder, referenceSemitones, trace]);
-  return { trace, centerPitch };
+  return { trace, centerPitch: centerPitch ?? MIDDLE_C, hasHeardVoice: centerPitch !== undefined };
 }
 
 function PitchReadout({
@@ -85,7 +86,7 @@ export function LivePitch({ recorder }: { recorder: Recorder }) {
   const referenceSemitones = useProject(project =>
     getReferenceSemitones(getMusicalContext(project).referenceHz),
   );
-  const { trace, centerPitch } = usePitchTrace(recorder, referenceSemitones);
+  const { trace, centerPitch, hasHeardVoice } = usePitchTrace(recorder, referenceSemitones);
   const endX = width - READOUT_WIDTH - 8;
   const zeroPitchY = (centerPitch + ROW_OFFSETS.length / 2) * rowHeight;
 
@@ -127,6 +128,11 @@ export function LivePitch({ recorder }: { recorder: Recorder }) {
           <Circle cx={endX} cy={dotY} r={5.5} />
         </Group>
       </Canvas>
+      {!hasHeardVoice && (
+        <Hint>
+          <Badge label={t('singHint')} />
+        </Hint>
+      )}
       <PitchReadout recorder={recorder} referenceSemitones={referenceSemitones} />
     </Container>
   );
@@ -146,4 +152,11 @@ const Readout = styled.View`
   right: 0;
   width: ${READOUT_WIDTH}px;
   align-items: flex-end;
+`;
+
+const Hint = styled.View`
+  position: absolute;
+  align-self: center;
+  border-radius: 8px;
+  background-color: ${({ theme }) => theme.colors.surface};
 `;

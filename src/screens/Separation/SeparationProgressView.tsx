@@ -19,6 +19,7 @@ export function SeparationProgressView({
   backingPeaks,
 }: SeparationProgress) {
   const { t } = useTranslation('separation');
+  const fullScale = Math.max(...vocalsPeaks, ...backingPeaks, 0);
   const [startMs] = useState(Date.now);
 
   function describeRemainingTime(): string {
@@ -32,8 +33,20 @@ export function SeparationProgressView({
 
   return (
     <>
-      <StemCard kind="vocals" color="accent" peaks={padPeaks(vocalsPeaks)} progress={fraction} />
-      <StemCard kind="backing" color="blue" peaks={padPeaks(backingPeaks)} progress={fraction} />
+      <StemCard
+        kind="vocals"
+        color="accent"
+        peaks={padPeaks(vocalsPeaks)}
+        fullScale={fullScale}
+        progress={fraction}
+      />
+      <StemCard
+        kind="backing"
+        color="blue"
+        peaks={padPeaks(backingPeaks)}
+        fullScale={fullScale}
+        progress={fraction}
+      />
       <JobProgress label={describeRemainingTime()} fraction={fraction} />
     </>
   );

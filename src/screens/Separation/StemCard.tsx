@@ -14,11 +14,13 @@ interface StemCardProps extends PropsWithChildren {
   kind: keyof Stems<unknown>;
   color: ColorName;
   peaks: number[];
+  /** The same for both stems, so that their levels can be compared. */
+  fullScale: number;
   /** The finished fraction of the waveform. */
   progress?: number;
 }
 
-export function StemCard({ kind, color, peaks, progress, children }: StemCardProps) {
+export function StemCard({ kind, color, peaks, fullScale, progress, children }: StemCardProps) {
   const { t } = useTranslation('separation');
   return (
     <Card $isRaised>
@@ -28,7 +30,13 @@ export function StemCard({ kind, color, peaks, progress, children }: StemCardPro
           {t(kind)}
         </Name>
         <Column $flex>
-          <Waveform peaks={peaks} height={38} color={color} activeEnd={progress} />
+          <Waveform
+            peaks={peaks}
+            height={38}
+            color={color}
+            activeEnd={progress}
+            fullScale={fullScale}
+          />
         </Column>
         {children}
       </Row>

@@ -14,12 +14,15 @@ export function StemSwitches({ trackIds }: { trackIds: Stems<string> }) {
   const { t } = useTranslation('separation');
   const { session } = useOpenProject();
   const project = useProject(visibleProject => visibleProject);
-  return STEM_KINDS.map(kind => {
-    const track = getTrack(project, trackIds[kind]);
+  const tracks = STEM_KINDS.map(kind => getTrack(project, trackIds[kind]));
+  const fullScale = Math.max(...computeOverviewPeaks(project, tracks, PEAK_COUNT));
+  return STEM_KINDS.map((kind, index) => {
+    const track = tracks[index];
     return (
       <StemCard
         key={kind}
         kind={kind}
+        fullScale={fullScale}
         color={track.mute ? 'textSecondary' : getTrackColor(track.colorIndex)}
         peaks={computeOverviewPeaks(project, [track], PEAK_COUNT)}
       >
