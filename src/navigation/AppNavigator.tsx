@@ -17,6 +17,11 @@ import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
 import { RecordingScreen } from '../screens/Recording/RecordingScreen';
 import { RingtoneScreen } from '../screens/Ringtone/RingtoneScreen';
 import { SeparationScreen } from '../screens/Separation/SeparationScreen';
+import { FeedbackScreen } from '../screens/Settings/Feedback/FeedbackScreen';
+import { LicencesScreen } from '../screens/Settings/Licences/LicencesScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TutorialScreen } from '../screens/Settings/Tutorial/TutorialScreen';
+import { WifiTransferScreen } from '../screens/WifiTransfer/WifiTransferScreen';
 import type { RouteParams } from './routes';
 import { renderModalLayout, renderScreenLayout } from './screenLayouts';
 import { useIncomingFiles } from './useIncomingFiles';
@@ -41,7 +46,13 @@ export function AppNavigator() {
   return (
     <NavigationContainer ref={navigation} theme={theme} initialState={initialState}>
       {/* The editors are dragged sideways, so only a swipe from the edge goes back. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}
+      >
         <Stack.Group screenLayout={renderScreenLayout}>
           <Stack.Screen name="Library" component={LibraryScreen} />
           <Stack.Screen name="Ringtone" component={RingtoneScreen} />
@@ -49,6 +60,11 @@ export function AppNavigator() {
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+          <Stack.Screen name="WifiTransfer" component={WifiTransferScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Tutorial" component={TutorialScreen} />
+          <Stack.Screen name="Feedback" component={FeedbackScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>
         <Stack.Group
           screenLayout={renderModalLayout}

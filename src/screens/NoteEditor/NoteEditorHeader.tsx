@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/Header';
+import { HistoryButtons } from '../../components/HistoryButtons';
+import { IconButton } from '../../components/IconButton';
+import { useMusicalContext } from '../../contexts/useMusicalContext';
+import { useMusicNames } from '../../contexts/useMusicNames';
+import { useFormatters } from '../../i18n/formatters';
+import { useNoteEditor } from './NoteEditorContext';
+
+export function NoteEditorHeader() {
+  const { t } = useTranslation(['notes', 'panels', 'common']);
+  const { track, polyphonic, isPanelOpen, updateUi } = useNoteEditor();
+  const { bpm } = useMusicalContext();
+  const { formatKey } = useMusicNames();
+  const { formatBpm } = useFormatters();
+  const subtitleParts = [formatKey(), formatBpm(bpm), ...(polyphonic ? [t('mode.chords')] : [])];
+  return (
+    <Header
+      title={track.name}
+      subtitle={subtitleParts.join(' · ')}
+      titleAction={{
+        label: t('panels:key.title'),
+        onPress: () => updateUi({ panel: { name: 'key' } }),
+      }}
+    >
+      <HistoryButtons />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common:more')}
+        isDisabled={isPanelOpen}
+        onPress={() => updateUi({ dialog: 'menu' })}
+      />
+    </Header>
+  );
+}

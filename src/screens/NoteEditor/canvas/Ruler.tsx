@@ -1,0 +1,107 @@
+import { Canvas, Picture, type SkFont } from '@shopify/react-native-skia';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import styled from 'styled-components/native';
+import { useCanvasFont } from '../../../components/useCanvasFont';
+import { useOpenProject } from '../../../contexts/ProjectContext';
+import { clampNumber } from '../../../model/limits';
+import { getBarSec, getBeatSec } from '../../../music/grid';
+import { useNoteEditor } from '../NoteEditorContext';
+import { getAdjustableProps } from './adjustableProps';
+import { listVisibleBeats, type Backdrop } from './drawGrid';
+import { drawLabel } from './drawLabel';
+import { drawBox, recordPicture, setFill, type Painter } from './Painter';
+import { convertSecToX, convertXToSec, GUTTER_WIDTH, type Viewport } from './viewport';
+
+export const RULER_HEIGHT = 28;
+const TICK_HEIGHT = 5;
+const LOOP_BAR_HEIGHT = 3;
+/** Bars that are narrower than this are not all numbered. */
+const MIN_NUMBER_SPACING = 32;
+
+function drawRuler(painter: Painter, viewport: Viewport, backdrop: Backdrop, font: SkFont | null) {
+  'worklet';
+  const { colors, grid, loopRange } = backdrop;
+  const barSec = getBarSec(grid);
+  const barsPerNumber = Math.ceil(MIN_NUMBER_SPACING / (barSec * viewport.pointsPerSec));
+  for (const { timeSec, barNumber, beatIndex } of listVisibleBeats(viewport, grid, barSec)) {
+    const x = convertSecToX(viewport, timeSec);
+    if (beatIndex === 0 && (barNumber - 1) % barsPerNumber === 0 && font) {
+      drawLabel(painter, String(barNumber), x, RULER_HEIGHT / 2, font, colors.textSecondary);
+    } else {
+      setFill(painter, colors.border);
+      drawBox(painter, x - 0.5, RULER_HEIGHT / 2, 1, TICK_HEIGHT);
+    }
+  }
+  if (loopRange) {
+    const x = convertSecToX(viewport, loopRange.startSec);
+    const width = convertSecToX(viewport, loopRange.endSec) - x;
+    setFill(painter, colors.accent);
+    drawBox(painter, x, RULER_HEIGHT - 2 * LOOP_BAR_HEIGHT, width, LOOP_BAR_HEIGHT, 1.5);
+  }
+  setFill(painter, colors.background);
+  drawBox(painter, 0, 0, GUTTER_WIDTH, RULER_HEIGHT);
+}
+
+interface RulerProps {
+  backdrop: Backdrop;
+  /** The time under the finger while the ruler is touched. The playhead is drawn there. */
+  scrubSec: SharedValue<number | null>;
+}
+
+/** Bar numbers and the loop. A tap or a drag moves the playhead. */
+export function Ruler({ backdrop, scrubSec }: RulerProps) {
+  const { t } = useTranslation('notes');
+  const { playback } = useOpenProject();
+  const { viewport } = useNoteEditor().view;
+  const font = useCanvasFont();
+
+  function finishScrub(timeSec: number) {
+    playback.seek(timeSec);
+    scrubSec.set(null);
+  }
+
+  function scrubTo({ x }: { x: number }) {
+    'worklet';
+    const current = viewport.get();
+    const visibleX = clampNumber(x, GUTTER_WIDTH, current.width - 1);
+    scrubSec.set(Math.max(convertXToSec(current, visibleX), 0));
+  }
+
+  const gesture = usePanGesture({
+    testID: 'ruler-pan',
+    minDistance: 1,
+    maxPointers: 1,
+    onBegin: scrubTo,
+    onUpdate: scrubTo,
+    onFinalize: () => {
+      const timeSec = scrubSec.get();
+      if (timeSec !== null) scheduleOnRN(finishScrub, timeSec);
+    },
+  });
+
+  const picture = useDerivedValue(() => {
+    const current = viewport.get();
+    return recordPicture(current, painter => drawRuler(painter, current, backdrop, font));
+  });
+
+  const seekByBeat = (direction: 1 | -1) =>
+    playback.seek(playback.store.getState().positionSec + direction * getBeatSec(backdrop.grid));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Surface collapsable={false} {...getAdjustableProps(t('playhead'), seekByBeat)}>
+        <Canvas style={StyleSheet.absoluteFill}>
+          <Picture picture={picture} />
+        </Canvas>
+      </Surface>
+    </GestureDetector>
+  );
+}
+
+const Surface = styled.View`
+  height: ${RULER_HEIGHT}px;
+`;

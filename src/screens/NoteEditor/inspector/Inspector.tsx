@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { Chip, ChipScroller } from '../../../components/Chip';
+import { Column, Row } from '../../../components/layout';
+import { isNoteEdited } from '../../../model/note';
+import { useLayout } from '../../../theme/useLayout';
+import { useNoteEditor } from '../NoteEditorContext';
+import { useNoteCommands } from '../useNoteCommands';
+import { NextSteps } from './NextSteps';
+import { ParameterControl } from './ParameterControl';
+import { listParameterNames, type ParameterName } from './parameters';
+import { SummaryRow } from './SummaryRow';
+
+/** The same in every state, so that selecting a note does not resize the canvas under the finger. */
+const CONTROLS_HEIGHT = 88;
+
+export function Inspector() {
+  const { t } = useTranslation('notes');
+  const { isLandscape } = useLayout();
+  const { polyphonic, selectedBoxes } = useNoteEditor();
+  const { areAllMuted, toggleMute, resetSelection } = useNoteCommands();
+  const [chosenName, setChosenName] = useState<ParameterName>('pitch');
+  const names = listParameterNames(polyphonic);
+  const activeName = names.includes(chosenName) ? chosenName : 'pitch';
+  const Chips = isLandscape ? WrappingChips : ChipScroller;
+
+  return (
+    <Column>
+      <SummaryRow />
+      <Controls>
+        {selectedBoxes.length === 0 ? (
+          <NextSteps />
+        ) : (
+          <>
+            <Chips>
+              {names.map(name => (
+                <Chip
+                  key={name}
+                  label={t(`parameters.${name}`)}
+                  isSelected={name === activeName}
+                  onPress={() => setChosenName(name)}
+                />
+              ))}
+              <Chip
+                icon="volume-off"
+                label={t('mute')}
+                color="warning"
+                isSelected={areAllMuted}
+                onPress={toggleMute}
+              />
+              <Chip
+                icon="restore"
+                label={t('reset')}
+                disabled={!selectedBoxes.some(box => isNoteEdited(box.note))}
+                onPress={resetSelection}
+              />
+            </Chips>
+            <ParameterControl key={activeName} name={activeName} />
+          </>
+        )}
+      </Controls>
+    </Column>
+  );
+}
+
+const Controls = styled(Column)`
+  min-height: ${CONTROLS_HEIGHT}px;
+`;
+
+const WrappingChips = styled(Row)`
+  flex-wrap: wrap;
+  gap: 10px 6px;
+  padding: 5px 0 12px;
+`;

@@ -1,0 +1,19 @@
+import { useOpenProject } from '../../contexts/ProjectContext';
+import { hasNoteWork, setClipPolyphonic } from '../../reducers/noteReset';
+import type { ProjectSession } from '../../services/project/ProjectSession';
+import type { Clip } from '../../model/project';
+import { useNoteEditor } from './NoteEditorContext';
+
+export function toggleClipMode(session: ProjectSession, { id, noteMap }: Clip): void {
+  session.applyEdit('clip.mode', draft => setClipPolyphonic(draft, id, !noteMap.polyphonic));
+}
+
+/** Returns a function that switches between Voice and Chords, and asks first if edits would go. */
+export function useModeSwitch(): () => void {
+  const { session } = useOpenProject();
+  const { clip, analysis, updateUi } = useNoteEditor();
+  return () => {
+    if (hasNoteWork(clip.noteMap, analysis.notes)) updateUi({ dialog: 'confirmMode' });
+    else toggleClipMode(session, clip);
+  };
+}
