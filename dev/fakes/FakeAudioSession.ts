@@ -8,6 +8,7 @@ export class FakeAudioSession implements AudioSession {
   readonly routeChanges = new Emitter();
   readonly interruptions = new Emitter();
 
+  hasMicrophonePermission = async () => this.isMicrophoneAllowed;
   requestMicrophonePermission = async () => this.isMicrophoneAllowed;
   getRoutes = async () => this.routes;
   selectInput = async () => {};

@@ -11,7 +11,11 @@ function createSession(ports: Partial<AudioPorts> = {}) {
     setAudioFocus: jest.fn(),
     setListeners: jest.fn(),
   };
-  return { router, session: createAudioSession(router, async () => true) };
+  const permission = {
+    hasMicrophonePermission: async () => true,
+    requestMicrophonePermission: async () => true,
+  };
+  return { router, session: createAudioSession(router, permission) };
 }
 
 test('the built-in microphones become one first input with an empty id', async () => {

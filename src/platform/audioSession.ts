@@ -3,6 +3,11 @@ import type { AudioPortKind, AudioRoutes, AudioSession } from '../services/inter
 import { createListenerSet } from './listenerSet';
 import type { NativeCalls } from './NativeCalls';
 
+export type MicrophonePermission = Pick<
+  AudioSession,
+  'hasMicrophonePermission' | 'requestMicrophonePermission'
+>;
+
 /** Before Android 13 all connected outputs are listed, and the system plays to the first of these. */
 const OUTPUT_PRIORITY: AudioPortKind[] = ['bluetooth', 'wired'];
 
@@ -21,14 +26,14 @@ function convertPorts({ inputs, outputs }: AudioPorts): AudioRoutes {
 
 export function createAudioSession(
   router: NativeCalls<AudioRouter>,
-  requestMicrophonePermission: () => Promise<boolean>,
+  microphonePermission: MicrophonePermission,
 ): AudioSession {
   const routeListeners = createListenerSet();
   const interruptionListeners = createListenerSet();
   router.setListeners(routeListeners.notifyListeners, interruptionListeners.notifyListeners);
 
   return {
-    requestMicrophonePermission,
+    ...microphonePermission,
     getRoutes: async () => convertPorts(await router.getPorts()),
     selectInput: inputId =>
       inputId === null ? router.releaseInput() : router.selectInput(inputId),

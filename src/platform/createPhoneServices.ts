@@ -6,17 +6,17 @@ import { NitroModules } from 'react-native-nitro-modules';
 import type { Services } from '../services/interfaces/Services';
 import { createAudioSession } from './audioSession';
 import { createBilling } from './billing';
-import { openDatabase } from './database';
+import { createDatabase } from './database';
 import { createDevice } from './device';
 import { createFileSystem } from './fileSystem';
 import { houseAds } from './houseAds';
 import { createImportSources } from './importSources';
 import { createLocalNetwork } from './localNetwork';
-import { requestMicrophonePermission } from './microphonePermission';
+import { microphonePermission } from './microphonePermission';
 import { createAndroidRingtones, iosRingtones } from './ringtones';
 import { sharing } from './sharing';
 
-/** Call once per process: the services open the database and register native listeners. */
+/** Call once per process: the services own the database connection and register native listeners. */
 export function createPhoneServices(): Services {
   const systemCalls = NitroModules.createHybridObject<SystemCalls>('SystemCalls');
   const audioRouter = NitroModules.createHybridObject<AudioRouter>('AudioRouter');
@@ -27,9 +27,9 @@ export function createPhoneServices(): Services {
 
   return {
     ads: houseAds,
-    audioSession: createAudioSession(audioRouter, requestMicrophonePermission),
+    audioSession: createAudioSession(audioRouter, microphonePermission),
     billing: createBilling(store),
-    database: openDatabase(),
+    database: createDatabase(),
     device,
     engine: NitroModules.createHybridObject<NativeAudioEngine>('AudioEngine'),
     files,

@@ -1,12 +1,15 @@
-import { open } from 'react-native-nitro-sqlite';
+import { open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
 import type { Database, SqlValue } from '../services/interfaces/Database';
 
 /** nitro-sqlite queues the asynchronous calls of one connection, and a batch is a transaction. */
-export function openDatabase(): Database {
-  const connection = open({ name: 'pitchloom.sqlite' });
+export function createDatabase(): Database {
+  let connection: NitroSQLiteConnection | undefined;
+  // Opened by the first call, so that a failure rejects that call and does not end the app.
+  const getConnection = () => (connection ??= open({ name: 'pitchloom.sqlite' }));
+
   return {
     async executeQuery<Row>(sql: string, params?: SqlValue[]) {
-      const { results } = await connection.executeAsync(sql, params);
+      const { results } = await getConnection().executeAsync(sql, params);
       // The caller's SQL determines the columns.
       return results as Row[];
     },
@@ -14,7 +17,7 @@ export function openDatabase(): Database {
     async executeTransaction(statements) {
       // nitro-sqlite rejects an empty batch.
       if (statements.length > 0) {
-        await connection.executeBatchAsync(
+        await getConnection().executeBatchAsync(
           statements.map(({ sql, params }) => ({ query: sql, params })),
         );
       }

@@ -1,8 +1,11 @@
 import { Platform } from 'react-native';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import type { MicrophonePermission } from './audioSession';
 
-export async function requestMicrophonePermission(): Promise<boolean> {
-  const permission =
-    Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;
-  return (await request(permission)) === RESULTS.GRANTED;
-}
+const PERMISSION =
+  Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;
+
+export const microphonePermission: MicrophonePermission = {
+  hasMicrophonePermission: async () => (await check(PERMISSION)) === RESULTS.GRANTED,
+  requestMicrophonePermission: async () => (await request(PERMISSION)) === RESULTS.GRANTED,
+};

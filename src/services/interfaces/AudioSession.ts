@@ -16,6 +16,7 @@ export interface AudioRoutes {
 }
 
 export interface AudioSession {
+  hasMicrophonePermission(): Promise<boolean>;
   /** Asks the user if the system still allows it. Resolves to true when access is granted. */
   requestMicrophonePermission(): Promise<boolean>;
   getRoutes(): Promise<AudioRoutes>;

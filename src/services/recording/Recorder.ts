@@ -18,6 +18,8 @@ export type RecorderStatus =
   | { name: 'stopped'; reason: StopReason; takeSec: number }
   | { name: 'failed'; error: unknown };
 
+type MicrophoneOptions = Omit<InputOptions, 'sampleRate'>;
+
 export interface TakeOptions {
   startSec: number;
   trackName: string;
@@ -37,6 +39,8 @@ export class Recorder {
   }));
 
   private take: Take | null = null;
+  private options: MicrophoneOptions | null = null;
+  private hasRequestedPermission = false;
   private lastCommand = Promise.resolve();
 
   constructor(
@@ -44,16 +48,11 @@ export class Recorder {
     private readonly openProject: OpenProject,
   ) {}
 
-  /** Asks for permission if needed. During a take, only `monitoringEnabled` may change. */
-  openInput(options: Omit<InputOptions, 'sampleRate'>): Promise<void> {
-    const { audioSession, engine } = this.services;
+  /** The first call asks for permission. During a take, only `monitoringEnabled` may change. */
+  openInput(options: MicrophoneOptions): Promise<void> {
     return this.queueCommand(async () => {
-      if (!(await audioSession.requestMicrophonePermission()))
-        return this.setStatus({ name: 'denied' });
-      const { sampleRate } = this.openProject.session.getProject();
-      if (!this.take) await audioSession.selectInput(options.inputId);
-      await engine.openInput({ ...options, sampleRate }, update => this.handleInput(update));
-      if (!this.take) this.setStatus({ name: 'ready' });
+      if (await this.obtainPermission()) await this.connectInput(options);
+      else this.setStatus({ name: 'denied' });
     });
   }
 
@@ -112,11 +111,43 @@ export class Recorder {
     });
   }
 
+  /**
+   * Requests only once. On Android each request, even one that shows no dialog, moves the app to
+   * the background and back, and the screen opens the input on every return.
+   */
+  private obtainPermission(): Promise<boolean> {
+    const { audioSession } = this.services;
+    if (this.hasRequestedPermission) return audioSession.hasMicrophonePermission();
+    this.hasRequestedPermission = true;
+    return audioSession.requestMicrophonePermission();
+  }
+
+  private async connectInput(options: MicrophoneOptions): Promise<void> {
+    const { audioSession, engine } = this.services;
+    const { sampleRate } = this.openProject.session.getProject();
+    this.options = options;
+    if (!this.take) await audioSession.selectInput(options.inputId);
+    await engine.openInput({ ...options, sampleRate }, update => this.handleInput(update));
+    if (!this.take) this.setStatus({ name: 'ready' });
+  }
+
   private handleInput(input: InputUpdate): void {
     const isNewPhase = input.phase !== this.store.getState().input.phase;
     this.store.setState({ input });
     if (isNewPhase && input.phase === 'storagefull') this.stopRecorder('storageFull');
-    if (isNewPhase && input.phase === 'devicelost') this.stopRecorder('interruption');
+    if (isNewPhase && input.phase === 'devicelost') this.handleDeviceLoss();
+  }
+
+  /** A route change, such as plugging in earphones, ends a take but only reopens an idle input. */
+  private handleDeviceLoss(): void {
+    const isIdle = () => this.store.getState().status.name === 'ready';
+    if (!isIdle()) {
+      this.stopRecorder('interruption');
+      return;
+    }
+    this.queueCommand(async () => {
+      if (isIdle() && this.options) await this.connectInput(this.options);
+    });
   }
 
   private setStatus(status: RecorderStatus): void {
