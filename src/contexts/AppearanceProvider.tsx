@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { chooseLanguage, createI18n } from '../i18n/createI18n';
 import { darkTheme, lightTheme } from '../theme/themes';
@@ -21,10 +21,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider theme={isLight ? lightTheme : darkTheme}>
-        <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
-        {children}
-      </ThemeProvider>
+      <ThemeProvider theme={isLight ? lightTheme : darkTheme}>{children}</ThemeProvider>
     </I18nextProvider>
   );
 }
