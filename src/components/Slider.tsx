@@ -23,6 +23,8 @@ export interface SliderProps {
 }
 
 const THUMB_SIZE = 24;
+/** The native slider reads a value of 0 as absent. */
+const NEAR_ZERO = 1e-9;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader's adjustment moves at least this fraction of the range. */
 const MIN_ACCESSIBILITY_STEP = 0.05;
@@ -65,7 +67,7 @@ export function Slider(props: SliderProps) {
       <TouchSurface
         aria-hidden
         testID={`${label} slider`}
-        value={clampNumber(dragStartValue ?? value, min, max)}
+        value={clampNumber(dragStartValue ?? value, min, max) || NEAR_ZERO}
         minimumValue={min}
         maximumValue={max}
         step={step}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../../components/layout';
+import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { SliderRow } from '../../../components/SliderRow';
 import { Switch } from '../../../components/Switch';
@@ -28,20 +28,23 @@ export function SoundControls({ clip }: { clip: Clip }) {
         step={0.5}
         origin={0}
       />
-      {(['fadeIn', 'fadeOut'] as const).map(fade => (
-        <SliderRow
-          key={fade}
-          {...createLiveEdit('clip.fade', (draft, fadeSec) =>
-            setClipFade(draft, clip.id, `${fade}Sec`, fadeSec),
-          )}
-          label={t(fade)}
-          value={clip[`${fade}Sec`]}
-          valueText={formatQuantity(clip[`${fade}Sec`], 's', 2)}
-          min={0}
-          max={Math.min(MAX_FADE_SEC, clip.outSec - clip.inSec)}
-          step={FADE_STEP_SEC}
-        />
-      ))}
+      <Row $gap={20}>
+        {(['fadeIn', 'fadeOut'] as const).map(fade => (
+          <Column key={fade} $flex>
+            <SliderRow
+              {...createLiveEdit('clip.fade', (draft, fadeSec) =>
+                setClipFade(draft, clip.id, `${fade}Sec`, fadeSec),
+              )}
+              label={t(fade)}
+              value={clip[`${fade}Sec`]}
+              valueText={formatQuantity(clip[`${fade}Sec`], 's', 2)}
+              min={0}
+              max={Math.min(MAX_FADE_SEC, clip.outSec - clip.inSec)}
+              step={FADE_STEP_SEC}
+            />
+          </Column>
+        ))}
+      </Row>
       {(['interferenceFilter', 'humFilter'] as const).map(filter => (
         <ListRow key={filter} title={t(filter)} subtitle={t(`${filter}Detail`)}>
           <Switch
