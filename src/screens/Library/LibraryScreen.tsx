@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
@@ -8,12 +7,13 @@ import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { ContentColumn, Row, Spacer } from '../../components/layout';
 import type { MenuItem } from '../../components/MenuSheet';
-import { Screen, useBottomPadding } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import type { ProjectSummary } from '../../model/projectSummary';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLayout } from '../../theme/useLayout';
+import { AdBanner } from './AdBanner';
 import { arrangeProjects, SORT_ORDERS, type SortOrder } from './arrangeProjects';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LoadingList } from './LoadingList';
@@ -26,7 +26,6 @@ import { useProjectList } from './useProjectList';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { t } = useTranslation(['library', 'common']);
   const { isNarrow } = useLayout();
-  const bottomPadding = useBottomPadding();
   const { listState, refreshList } = useProjectList();
   const actions = useProjectActions(refreshList);
   const [query, setQuery] = useState('');
@@ -125,7 +124,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           </ActionBar>
         </>
       )}
-      <View style={{ height: bottomPadding }} />
+      <AdBanner onPress={() => navigation.navigate('Settings')} />
 
       {dialog && (
         <ProjectDialog
