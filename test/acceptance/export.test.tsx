@@ -41,7 +41,7 @@ test('check 9: a WAV exported at 150% tempo is two-thirds as long, at the same p
   const { services } = await openToneProject();
   await pressControl('Effects');
   await pressControl('Whole mix', 'radio');
-  await moveSlider('Tempo', 150);
+  await moveSlider('Speed', 150);
   await pressControl('Done');
   await pressControl('Export');
 
