@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useErrorToast } from '../../components/Toast';
-import { useServices, useSetting } from '../../contexts/AppContext';
+import { useAppRuntime, useServices, useSetting } from '../../contexts/AppContext';
 import { useOpenProject } from '../../contexts/ProjectContext';
 import { useChordLane } from '../../contexts/useChordLane';
 import { setClipNotes } from '../../reducers/notes';
@@ -66,6 +66,7 @@ export function NoteEditorProvider({
 }: PropsWithChildren<{ edited: EditedClip }>) {
   const { clip, boxes } = edited;
   const { session } = useOpenProject();
+  const { settings } = useAppRuntime();
   const [ui, setUi] = useState(INITIAL_UI_STATE);
   const updateUi = useCallback(
     (changes: Partial<EditorUiState>) => setUi(previous => ({ ...previous, ...changes })),
@@ -100,10 +101,13 @@ export function NoteEditorProvider({
       view,
       audition,
       updateUi,
-      applyNotes: (historyLabel, notes) =>
-        session.applyEdit(historyLabel, draft => setClipNotes(draft, edited.clip.id, notes)),
+      applyNotes(historyLabel, notes) {
+        session.applyEdit(historyLabel, draft => setClipNotes(draft, edited.clip.id, notes));
+        // Someone who has edited a note no longer needs the hint.
+        if (banner === 'hint') settings.updateSettings({ hasSeenNoteHint: true });
+      },
     }),
-    [audition, banner, chords, edited, selection, session, ui, updateUi, view],
+    [audition, banner, chords, edited, selection, session, settings, ui, updateUi, view],
   );
   return <NoteEditorContext value={editor}>{children}</NoteEditorContext>;
 }

@@ -5,6 +5,7 @@ import type { Note } from '../../model/note';
 import type { ClipLocation } from '../../model/projectQueries';
 import { getTuningContext, type TuningContext } from '../../music/intonation';
 import { findPhrases, type Phrase } from '../../music/phrases';
+import { createReviewQueue, type ReviewQueue } from '../../music/review';
 import { createNoteBoxes, type NoteBox } from './canvas/noteBoxes';
 
 /** The open clip as committed, without any preview. */
@@ -19,6 +20,7 @@ export interface EditedClip extends ClipLocation {
   /** In project time. */
   phrases: readonly Phrase[];
   tuning: TuningContext;
+  reviewQueue: ReviewQueue;
 }
 
 export function useEditedClip({ track, clip }: ClipLocation, analysis: Analysis): EditedClip {
@@ -33,8 +35,9 @@ export function useEditedClip({ track, clip }: ClipLocation, analysis: Analysis)
     const boxes = createNoteBoxes(notes, clip, referenceHz);
     return { boxes, shownNotes: boxes.map(box => box.note), phrases: findPhrases(boxes) };
   }, [clip, notes, referenceHz]);
+  const reviewQueue = useMemo(() => createReviewQueue(layout.shownNotes, tuning), [layout, tuning]);
   return useMemo(
-    () => ({ track, clip, analysis, polyphonic, notes, tuning, ...layout }),
-    [analysis, clip, layout, notes, polyphonic, track, tuning],
+    () => ({ track, clip, analysis, polyphonic, notes, tuning, ...layout, reviewQueue }),
+    [analysis, clip, layout, notes, polyphonic, reviewQueue, track, tuning],
   );
 }

@@ -20,7 +20,7 @@ interface Summary {
 export function useSelectionSummary(): Summary & { description: string } {
   const { t } = useTranslation('notes');
   const { formatPitch } = useMusicNames();
-  const { clip, shownNotes, selectedNoteIds, tuning } = useNoteEditor();
+  const { clip, shownNotes, reviewQueue, selectedNoteIds, tuning } = useNoteEditor();
   const visibleNotes = useProject(project => findClip(project, clip.id)?.clip.noteMap.notes);
 
   return useMemo(() => {
@@ -35,19 +35,26 @@ export function useSelectionSummary(): Summary & { description: string } {
       return { title, status: cents === 0 ? t('status.inTune') : offStatus, statusColor };
     }
 
-    function describeNotes(notes: readonly Note[], title: string): Summary {
-      const count = notes.filter(note => isOffPitch(note, tuning)).length;
-      return count > 0
-        ? { title, status: t('status.offPitch', { count }), statusColor: 'warning' }
+    function describeNotes(noteCount: number, offPitchCount: number): Summary {
+      const title = t('noteCount', { count: noteCount });
+      return offPitchCount > 0
+        ? { title, status: t('status.offPitch', { count: offPitchCount }), statusColor: 'warning' }
         : { title, status: t('status.inTune'), statusColor: 'accent' };
     }
 
-    const selected = (visibleNotes ?? shownNotes).filter(note => selectedNoteIds.has(note.id));
-    const described = selected.length > 0 ? selected : shownNotes;
+    function describeSelection(): Summary {
+      const notes = (visibleNotes ?? shownNotes).filter(note => selectedNoteIds.has(note.id));
+      if (notes.length === 1) return describeNote(notes[0]);
+      return describeNotes(notes.length, notes.filter(note => isOffPitch(note, tuning)).length);
+    }
+
     const summary =
-      selected.length === 1
-        ? describeNote(selected[0])
-        : describeNotes(described, t('noteCount', { count: described.length }));
+      selectedNoteIds.size > 0
+        ? describeSelection()
+        : describeNotes(
+            shownNotes.length,
+            reviewQueue.isOffPitchOnly ? reviewQueue.notes.length : 0,
+          );
     return { ...summary, description: `${summary.title}, ${summary.status}` };
-  }, [formatPitch, selectedNoteIds, shownNotes, t, tuning, visibleNotes]);
+  }, [formatPitch, reviewQueue, selectedNoteIds, shownNotes, t, tuning, visibleNotes]);
 }

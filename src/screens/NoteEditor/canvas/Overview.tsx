@@ -10,7 +10,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { clampNumber } from '../../../model/limits';
 import { addOpacity } from '../../../theme/themes';
 import { useNoteEditor } from '../NoteEditorContext';
-import { getAdjustableProps } from './adjustableProps';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import { revealVisibleRows } from './framing';
 import { createOverviewPaths } from './overviewMarks';
 import { setCamera } from './useViewport';

@@ -21,7 +21,7 @@ export function PianoRoll() {
   const { clip, polyphonic, chords, view, panel, canvasSize, bypassEdits, updateUi } = editor;
   const backdrop = useBackdrop();
   const drawnClips = useDrawnClips(editor, bypassEdits);
-  const window = useSceneWindow(view);
+  const sceneWindow = useSceneWindow(view);
   const scrubSec = useSharedValue<number | null>(null);
   useAutoFraming(drawnClips);
 
@@ -44,10 +44,10 @@ export function PianoRoll() {
               if (height > 0 && isChanged) updateUi({ canvasSize: { width, height } });
             }}
           >
-            <NoteCanvas drawnClips={drawnClips} backdrop={backdrop} window={window} />
+            <NoteCanvas drawnClips={drawnClips} backdrop={backdrop} sceneWindow={sceneWindow} />
           </Fill>
           <ChordLane
-            chords={listInRange(chords, window)}
+            chords={listInRange(chords, sceneWindow)}
             activeStartSec={panel?.segment?.startSec}
             onPress={openChord}
           />

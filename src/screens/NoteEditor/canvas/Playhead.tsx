@@ -29,7 +29,7 @@ const COLUMN_STYLE = {
 /** The view follows the playhead page by page, except after the user has scrolled away from it. */
 export function Playhead({ scrubSec }: { scrubSec: SharedValue<number | null> }) {
   const { view, boxes } = useNoteEditor();
-  const { viewport, moveView } = view;
+  const { viewport, isTouched, moveView } = view;
   const { playback } = useOpenProject();
   const isPlaying = usePlaybackState(state => state.isPlaying);
   const playheadSec = usePlayheadSec();
@@ -48,6 +48,7 @@ export function Playhead({ scrubSec }: { scrubSec: SharedValue<number | null> })
   useAnimatedReaction(
     () => playheadSec.get(),
     (timeSec, previousSec) => {
+      if (isTouched.get()) return;
       const current = viewport.get();
       const wasVisible = previousSec !== null && isTimeVisible(current, previousSec);
       if (wasVisible && !isTimeVisible(current, timeSec)) scheduleOnRN(showTime, timeSec);

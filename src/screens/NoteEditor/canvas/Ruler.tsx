@@ -1,19 +1,20 @@
-import { Canvas, Picture, type SkFont } from '@shopify/react-native-skia';
+import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
+import { setFill } from '../../../components/canvasPaints';
 import { useCanvasFont } from '../../../components/useCanvasFont';
+import { WorkletCanvas } from '../../../components/WorkletCanvas';
 import { useOpenProject } from '../../../contexts/ProjectContext';
 import { clampNumber } from '../../../model/limits';
 import { getBarSec, getBeatSec } from '../../../music/grid';
 import { useNoteEditor } from '../NoteEditorContext';
-import { getAdjustableProps } from './adjustableProps';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import { listVisibleBeats, type Backdrop } from './drawGrid';
 import { drawLabel } from './drawLabel';
-import { drawBox, recordPicture, setFill, type Painter } from './Painter';
+import { drawBox } from './Painter';
 import { convertSecToX, convertXToSec, GUTTER_WIDTH, type Viewport } from './viewport';
 
 export const RULER_HEIGHT = 28;
@@ -22,8 +23,15 @@ const LOOP_BAR_HEIGHT = 3;
 /** Bars that are narrower than this are not all numbered. */
 const MIN_NUMBER_SPACING = 32;
 
-function drawRuler(painter: Painter, viewport: Viewport, backdrop: Backdrop, font: SkFont | null) {
+interface RulerFrame {
+  viewport: Viewport;
+  backdrop: Backdrop;
+  font: SkFont | null;
+}
+
+function drawRuler(canvas: SkCanvas, paint: SkPaint, { viewport, backdrop, font }: RulerFrame) {
   'worklet';
+  const painter = { canvas, paint };
   const { colors, grid, loopRange } = backdrop;
   const barSec = getBarSec(grid);
   const barsPerNumber = Math.ceil(MIN_NUMBER_SPACING / (barSec * viewport.pointsPerSec));
@@ -32,17 +40,17 @@ function drawRuler(painter: Painter, viewport: Viewport, backdrop: Backdrop, fon
     if (beatIndex === 0 && (barNumber - 1) % barsPerNumber === 0 && font) {
       drawLabel(painter, String(barNumber), x, RULER_HEIGHT / 2, font, colors.textSecondary);
     } else {
-      setFill(painter, colors.border);
+      setFill(paint, colors.border);
       drawBox(painter, x - 0.5, RULER_HEIGHT / 2, 1, TICK_HEIGHT);
     }
   }
   if (loopRange) {
     const x = convertSecToX(viewport, loopRange.startSec);
     const width = convertSecToX(viewport, loopRange.endSec) - x;
-    setFill(painter, colors.accent);
+    setFill(paint, colors.accent);
     drawBox(painter, x, RULER_HEIGHT - 2 * LOOP_BAR_HEIGHT, width, LOOP_BAR_HEIGHT, 1.5);
   }
-  setFill(painter, colors.background);
+  setFill(paint, colors.background);
   drawBox(painter, 0, 0, GUTTER_WIDTH, RULER_HEIGHT);
 }
 
@@ -83,10 +91,11 @@ export function Ruler({ backdrop, scrubSec }: RulerProps) {
     },
   });
 
-  const picture = useDerivedValue(() => {
-    const current = viewport.get();
-    return recordPicture(current, painter => drawRuler(painter, current, backdrop, font));
-  });
+  const frame = useDerivedValue<RulerFrame | null>(() => ({
+    viewport: viewport.get(),
+    backdrop,
+    font,
+  }));
 
   const seekByBeat = (direction: 1 | -1) =>
     playback.seek(playback.store.getState().positionSec + direction * getBeatSec(backdrop.grid));
@@ -94,9 +103,7 @@ export function Ruler({ backdrop, scrubSec }: RulerProps) {
   return (
     <GestureDetector gesture={gesture}>
       <Surface collapsable={false} {...getAdjustableProps(t('playhead'), seekByBeat)}>
-        <Canvas style={StyleSheet.absoluteFill}>
-          <Picture picture={picture} />
-        </Canvas>
+        <WorkletCanvas frame={frame} drawFrame={drawRuler} />
       </Surface>
     </GestureDetector>
   );

@@ -1,10 +1,11 @@
 import type { TimeRange } from '@pitchloom/audio-engine';
 import type { SkFont } from '@shopify/react-native-skia';
+import { setFill } from '../../../components/canvasPaints';
 import { getBeatSec, listBeatLines, type BeatLine, type GridContext } from '../../../music/grid';
 import { getPitchClass } from '../../../music/pitch';
 import type { Theme } from '../../../theme/themes';
 import { drawLabel } from './drawLabel';
-import { drawBox, setFill, type Painter } from './Painter';
+import { drawBox, type Painter } from './Painter';
 import {
   convertPitchToY,
   convertSecToX,
@@ -69,21 +70,21 @@ function fillRows(painter: Painter, viewport: Viewport, pitches: number[], width
 export function drawGrid(painter: Painter, viewport: Viewport, backdrop: Backdrop): void {
   'worklet';
   const { colors, grid, clipRange, loopRange } = backdrop;
-  setFill(painter, colors.scaleRow);
+  setFill(painter.paint, colors.scaleRow);
   fillRows(painter, viewport, listVisibleScalePitches(viewport, backdrop), viewport.width);
 
   for (const { timeSec, beatIndex } of listVisibleBeats(viewport, grid)) {
     const x = convertSecToX(viewport, timeSec);
-    setFill(painter, colors.border, beatIndex === 0 ? 1 : 0.4);
+    setFill(painter.paint, colors.border, beatIndex === 0 ? 1 : 0.4);
     fillColumn(painter, viewport, x - 0.5, x + 0.5);
   }
 
-  setFill(painter, colors.background, 0.7);
+  setFill(painter.paint, colors.background, 0.7);
   fillColumn(painter, viewport, 0, convertSecToX(viewport, clipRange.startSec));
   fillColumn(painter, viewport, convertSecToX(viewport, clipRange.endSec), viewport.width);
 
   if (loopRange) {
-    setFill(painter, colors.accent, 0.05);
+    setFill(painter.paint, colors.accent, 0.05);
     const left = convertSecToX(viewport, loopRange.startSec);
     fillColumn(painter, viewport, left, convertSecToX(viewport, loopRange.endSec));
   }
@@ -99,9 +100,9 @@ export function drawGutter(
   'worklet';
   const { colors, scaleDegrees, pitchNames } = backdrop;
   const pitches = listVisibleScalePitches(viewport, backdrop);
-  setFill(painter, colors.background);
+  setFill(painter.paint, colors.background);
   fillColumn(painter, viewport, 0, GUTTER_WIDTH);
-  setFill(painter, colors.surfaceRaised);
+  setFill(painter.paint, colors.surfaceRaised);
   fillRows(painter, viewport, pitches, GUTTER_WIDTH);
   if (!font) return;
 

@@ -1,5 +1,6 @@
 import { Skia, type SkFont } from '@shopify/react-native-skia';
-import { drawBuiltPath, setFill, setStroke, type Painter } from './Painter';
+import { setFill, setStroke } from '../../../components/canvasPaints';
+import type { Painter } from './Painter';
 
 /** Inter has neither sign and Skia has no fallback font, so both are stroked. Lengths are in ems. */
 const ACCIDENTAL_WIDTH = 0.56;
@@ -32,7 +33,9 @@ function drawAccidental(painter: Painter, sign: string, x: number, y: number, si
   } else {
     builder.moveTo(0.14, -0.8).lineTo(0.14, -0.02).cubicTo(0.62, -0.28, 0.5, -0.6, 0.14, -0.36);
   }
-  drawBuiltPath(painter, builder.transform([size, 0, x, 0, size, y, 0, 0, 1]));
+  const path = builder.transform([size, 0, x, 0, size, y, 0, 0, 1]).detach();
+  painter.canvas.drawPath(path, painter.paint);
+  path.dispose();
   builder.dispose();
 }
 
@@ -57,10 +60,10 @@ export function drawLabel(
   let x = left;
   parts.forEach((part, index) => {
     if (isAccidental(part)) {
-      setStroke(painter, color, ACCIDENTAL_STROKE_WIDTH * size);
+      setStroke(painter.paint, color, ACCIDENTAL_STROKE_WIDTH * size);
       drawAccidental(painter, part, x, baselineY, size);
     } else {
-      setFill(painter, color);
+      setFill(painter.paint, color);
       painter.canvas.drawText(part, x, baselineY, painter.paint, font);
     }
     if (index < parts.length - 1) x += measurePart(part, font);

@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
+import { setFill, setStroke } from '../../../components/canvasPaints';
 import type { Theme } from '../../../theme/themes';
 import { getDragTransform, type DragTransform, type NoteDrag } from './noteDrag';
-import { setFill, setStroke, type Painter } from './Painter';
+import type { Painter } from './Painter';
 import { CURVE_WIDTH, type Scene, type SceneLayer } from './scene';
 import { convertPitchToY, convertSecToX, getVisibleRange, type Viewport } from './viewport';
 
@@ -29,11 +30,11 @@ function drawLayer(
     .transform([scaleX, 0, offsetX, 0, -viewport.rowHeight, offsetY, 0, 0, 1])
     .detach();
   if (layer.fillOpacity > 0) {
-    setFill(painter, layer.color, layer.fillOpacity);
+    setFill(paint, layer.color, layer.fillOpacity);
     canvas.drawPath(path, paint);
   }
   const dash = layer.isDashed ? Skia.PathEffect.MakeDash(DASH_INTERVALS, 0) : null;
-  setStroke(painter, layer.color, layer.strokeWidth, layer.strokeOpacity);
+  setStroke(paint, layer.color, layer.strokeWidth, layer.strokeOpacity);
   paint.setPathEffect(dash);
   canvas.drawPath(path, paint);
   paint.setPathEffect(null);
@@ -63,7 +64,7 @@ export function drawScene(
   }
   if (!isMoved || drag.kind !== 'pitch') return;
 
-  setStroke(painter, colors.textPrimary, CURVE_WIDTH);
+  setStroke(painter.paint, colors.textPrimary, CURVE_WIDTH);
   for (const [timeSec, pitch] of curveJoints) {
     const x = convertSecToX(viewport, timeSec);
     const movedY = convertPitchToY(viewport, pitch + transform.semitones);

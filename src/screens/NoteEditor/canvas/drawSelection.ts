@@ -1,4 +1,5 @@
 import type { SkFont, SkRect } from '@shopify/react-native-skia';
+import { setFill, setStroke } from '../../../components/canvasPaints';
 import { clampNumber } from '../../../model/limits';
 import type { Theme } from '../../../theme/themes';
 import type { Backdrop } from './drawGrid';
@@ -11,7 +12,7 @@ import {
   type DragTarget,
   type NoteDrag,
 } from './noteDrag';
-import { drawBox, setFill, setStroke, type Painter } from './Painter';
+import { drawBox, type Painter } from './Painter';
 import {
   convertPitchToY,
   convertSecToX,
@@ -34,6 +35,7 @@ const MAX_HANDLE_HEIGHT = 18;
 const BUBBLE_HEIGHT = 26;
 const BUBBLE_PADDING = 12;
 const BUBBLE_GAP = 8;
+const BUBBLE_MARGIN = 4;
 /** During a drag, the bubble clears the finger. */
 const DRAG_BUBBLE_GAP = 34;
 /** A marquee starts larger than a fingertip, which shows that the long press was recognised. */
@@ -66,11 +68,11 @@ export function drawSelectionFrames(
   const frames = targets
     .map(box => getFrame(viewport, transformBox(box, transform), hasHandles ? FRAME_PADDING : 0.5))
     .filter(frame => isFrameVisible(viewport, frame));
-  setStroke(painter, colors.textPrimary, hasHandles ? 1.5 : 1.2, hasHandles ? 1 : 0.85);
+  setStroke(painter.paint, colors.textPrimary, hasHandles ? 1.5 : 1.2, hasHandles ? 1 : 0.85);
   frames.forEach(({ x, y, width, height }) => drawBox(painter, x, y, width, height, FRAME_RADIUS));
   if (!hasHandles) return;
 
-  setFill(painter, colors.textPrimary);
+  setFill(painter.paint, colors.textPrimary);
   for (const { x, y, width, height } of frames) {
     const handleHeight = Math.min(MAX_HANDLE_HEIGHT, height * 0.6);
     for (const edgeX of [x, x + width]) {
@@ -80,7 +82,20 @@ export function drawSelectionFrames(
   }
 }
 
-/** Draws the value of `target` above it, or below it at the top of the canvas. */
+/** A bubble goes above its note. Without room there, it goes beside a finger, or else below. */
+function getBubblePosition(viewport: Viewport, frame: SkRect, width: number, isDragged: boolean) {
+  'worklet';
+  const minX = GUTTER_WIDTH + BUBBLE_MARGIN;
+  const maxX = viewport.width - width - BUBBLE_MARGIN;
+  const x = clampNumber(frame.x + (frame.width - width) / 2, minX, maxX);
+  const y = frame.y - BUBBLE_HEIGHT - (isDragged ? DRAG_BUBBLE_GAP : BUBBLE_GAP);
+  if (y >= (isDragged ? 0 : viewport.insetTop - BUBBLE_GAP)) return { x, y };
+  if (!isDragged) return { x, y: frame.y + frame.height + BUBBLE_GAP };
+  const leftX = frame.x - width - BUBBLE_GAP;
+  const rightX = Math.min(frame.x + frame.width + BUBBLE_GAP, maxX);
+  return { x: leftX >= minX ? leftX : rightX, y: BUBBLE_MARGIN };
+}
+
 export function drawBubble(
   painter: Painter,
   viewport: Viewport,
@@ -95,12 +110,8 @@ export function drawBubble(
   if (text === '' || !(drag || isFrameVisible(viewport, frame))) return;
 
   const width = measureLabel(text, font) + 2 * BUBBLE_PADDING;
-  const centredX = frame.x + (frame.width - width) / 2;
-  const x = clampNumber(centredX, GUTTER_WIDTH + 4, viewport.width - width - 4);
-  const aboveY = frame.y - BUBBLE_HEIGHT - (drag ? DRAG_BUBBLE_GAP : BUBBLE_GAP);
-  const isAbove = drag !== null || aboveY >= viewport.insetTop - BUBBLE_GAP;
-  const y = isAbove ? Math.max(aboveY, 2) : frame.y + frame.height + BUBBLE_GAP;
-  setFill(painter, colors.textPrimary);
+  const { x, y } = getBubblePosition(viewport, frame, width, drag !== null);
+  setFill(painter.paint, colors.textPrimary);
   drawBox(painter, x, y, width, BUBBLE_HEIGHT, BUBBLE_HEIGHT / 2);
   drawLabel(painter, text, x + BUBBLE_PADDING, y + BUBBLE_HEIGHT / 2, font, colors.background);
 }
@@ -113,8 +124,8 @@ export function drawMarquee(painter: Painter, { from, to }: Marquee, color: stri
   const y = Math.min(from.y, to.y) - margin;
   const width = Math.abs(to.x - from.x) + 2 * margin;
   const height = Math.abs(to.y - from.y) + 2 * margin;
-  setFill(painter, color, 0.12);
+  setFill(painter.paint, color, 0.12);
   drawBox(painter, x, y, width, height, FRAME_RADIUS);
-  setStroke(painter, color, 1.5);
+  setStroke(painter.paint, color, 1.5);
   drawBox(painter, x, y, width, height, FRAME_RADIUS);
 }

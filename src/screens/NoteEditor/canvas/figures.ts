@@ -66,8 +66,10 @@ export function getNoteColor(note: Note, tuning: TuningContext): ColorName {
   return INTONATION_COLORS[getIntonationLevel(getDeviationCents(note, tuning))];
 }
 
-function createOutlines(box: NoteBox, clip: DrawnClip, window: SceneWindow): Polyline[] {
-  return [createOutline(box, clip.analysis, clip.polyphonic, OUTLINE_STEP * window.secPerPoint)];
+function createOutlines(box: NoteBox, clip: DrawnClip, sceneWindow: SceneWindow): Polyline[] {
+  return [
+    createOutline(box, clip.analysis, clip.polyphonic, OUTLINE_STEP * sceneWindow.secPerPoint),
+  ];
 }
 
 function hasMoved(box: NoteBox, original: NoteBox): boolean {
@@ -83,21 +85,23 @@ export function createBlobFigures(
   clip: DrawnClip,
   originalBoxes: readonly NoteBox[],
   tuning: TuningContext,
-  window: SceneWindow,
+  sceneWindow: SceneWindow,
 ): Figure[] {
-  const originalsById = new Map(listInRange(originalBoxes, window).map(box => [box.note.id, box]));
-  return listInRange(clip.boxes, window).flatMap(box => {
+  const originalsById = new Map(
+    listInRange(originalBoxes, sceneWindow).map(box => [box.note.id, box]),
+  );
+  return listInRange(clip.boxes, sceneWindow).flatMap(box => {
     const { note } = box;
     const original = originalsById.get(note.id) ?? box;
     const isRevoiced = clip.polyphonic && Math.abs(box.pitch - original.pitch) > 0.5;
     const blob: Figure = {
       kind: note.isMuted ? 'mutedBlob' : 'blob',
       color: isRevoiced ? 'violet' : getNoteColor(note, tuning),
-      polylines: createOutlines(box, clip, window),
+      polylines: createOutlines(box, clip, sceneWindow),
       noteId: note.id,
     };
     if (!hasMoved(box, original)) return [blob];
-    const polylines = createOutlines(original, clip, window);
+    const polylines = createOutlines(original, clip, sceneWindow);
     return [blob, { kind: 'original', color: 'textSecondary', polylines }];
   });
 }
@@ -106,9 +110,9 @@ export function createBlobFigures(
 export function createVoiceFigures(
   { boxes: allBoxes, analysis }: DrawnClip,
   tuning: TuningContext,
-  window: SceneWindow,
+  sceneWindow: SceneWindow,
 ): Figure[] {
-  const boxes = listInRange(allBoxes, window);
+  const boxes = listInRange(allBoxes, sceneWindow);
   const source = {
     analysis,
     // A note's curve depends only on its neighbours, and the window's outer notes are off screen.
@@ -121,21 +125,21 @@ export function createVoiceFigures(
   return boxes.flatMap<Figure>((box, index) => {
     const { note } = box;
     if (note.isMuted) return [];
-    const hatching = createHatching(box, analysis, HATCH_SPACING * window.secPerPoint);
+    const hatching = createHatching(box, analysis, HATCH_SPACING * sceneWindow.secPerPoint);
     const curve = note.isUnpitched
       ? []
-      : createCurve(box, boxes[index + 1], source, CURVE_STEP * window.secPerPoint);
+      : createCurve(box, boxes[index + 1], source, CURVE_STEP * sceneWindow.secPerPoint);
     return [
-      { kind: 'hatching', color: getNoteColor(note, tuning), polylines: hatching, noteId: note.id },
+      { kind: 'hatching', color: 'accent', polylines: hatching, noteId: note.id },
       { kind: 'curve', color: 'textPrimary', polylines: curve, noteId: note.id },
     ];
   });
 }
 
-export function createOtherFigures(clip: OtherClip, window: SceneWindow): Figure[] {
-  return listInRange(clip.boxes, window).map(box => ({
+export function createOtherFigures(clip: OtherClip, sceneWindow: SceneWindow): Figure[] {
+  return listInRange(clip.boxes, sceneWindow).map(box => ({
     kind: clip.isPreview ? 'previewVoice' : 'otherTrack',
     color: clip.color,
-    polylines: createOutlines(box, clip, window),
+    polylines: createOutlines(box, clip, sceneWindow),
   }));
 }

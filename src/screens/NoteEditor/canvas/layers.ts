@@ -26,7 +26,7 @@ function isFigureSelected({ noteId }: Figure, selectedNoteIds: ReadonlySet<strin
 export function groupFigures(
   figures: readonly Figure[],
   selectedNoteIds: ReadonlySet<string>,
-  window: SceneWindow,
+  sceneWindow: SceneWindow,
 ): Layer[] {
   const layersByKey = new Map<string, Layer>();
   for (const figure of figures) {
@@ -34,7 +34,7 @@ export function groupFigures(
     const isSelected = isFigureSelected(figure, selectedNoteIds);
     for (const polyline of figure.polylines) {
       const [[firstSec]] = polyline;
-      const timeIndex = Math.floor((firstSec * LAYERS_PER_TILE) / window.tileSec);
+      const timeIndex = Math.floor((firstSec * LAYERS_PER_TILE) / sceneWindow.tileSec);
       const key = [kind, color, isSelected, timeIndex].join();
       let layer = layersByKey.get(key);
       if (!layer) {

@@ -11,13 +11,13 @@ export type Vertex = [timeSec: number, pitch: number];
 export type Polyline = Vertex[];
 
 /** Half the height, in rows, of a blob at the take's reference level. */
-const HALF_HEIGHT_ROWS = 0.62;
-const HALF_HEIGHT_RANGE = { min: 0.06, max: 0.95 };
+const HALF_HEIGHT_ROWS = 0.58;
+const HALF_HEIGHT_RANGE = { min: 0.1, max: 0.95 };
 /** The notes of a chord can be a semitone apart, so their blobs are slimmer. */
-const CHORD_HEIGHT_RATIO = 0.8;
+const CHORD_HEIGHT_RATIO = 0.9;
 /** The ends of a blob are rounded over this time, which separates connected notes. */
-const VOICE_CAP_SEC = 0.11;
-const CHORD_CAP_SEC = 0.04;
+const VOICE_CAP_SEC = 0.22;
+const CHORD_CAP_SEC = 0.06;
 /** The amplitude is averaged over this time on each side, which hides single pitch periods. */
 const AMPLITUDE_SMOOTHING_SEC = 0.025;
 const REFERENCE_PERCENTILE = 0.9;

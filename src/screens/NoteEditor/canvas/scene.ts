@@ -60,14 +60,14 @@ function createPath({ polylines }: Layer, originSec: number): SkPath {
 export function createScene(
   figures: readonly Figure[],
   selectedNoteIds: ReadonlySet<string>,
-  window: SceneWindow,
+  sceneWindow: SceneWindow,
   theme: Theme,
 ): Scene {
   return {
-    originSec: window.startSec,
-    layers: groupFigures(figures, selectedNoteIds, window).map(layer => ({
+    originSec: sceneWindow.startSec,
+    layers: groupFigures(figures, selectedNoteIds, sceneWindow).map(layer => ({
       ...getLook(layer.kind, theme),
-      path: createPath(layer, window.startSec),
+      path: createPath(layer, sceneWindow.startSec),
       color: theme.colors[layer.color],
       isSelected: layer.isSelected,
       startSec: layer.startSec,

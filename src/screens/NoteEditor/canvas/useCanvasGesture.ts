@@ -61,7 +61,7 @@ function startMomentum(
 /** Recognises every touch on the notes. All of it runs on the UI thread. */
 export function useCanvasGesture(options: CanvasGestureOptions) {
   const { marquee, targets, hasHandles, grid, onTap, onMarquee } = options;
-  const { viewport, camera, bounds } = options.view;
+  const { viewport, camera, bounds, isTouched } = options.view;
   const { drag, limits, handleStart, handleChange, handleEnd } = options.noteDrag;
   const { device } = useServices();
   const triggerHapticTick = () => device.triggerHapticTick();
@@ -76,6 +76,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     onBegin: ({ x, y }) => {
       if (pinchStart.get()) return;
       mode.set('undecided');
+      isTouched.set(true);
       touchStart.set({ points: [{ x, y }], viewport: viewport.get() });
       setCamera(camera, viewport.get());
     },
@@ -124,7 +125,10 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
         startMomentum(camera.topPitch, velocityY, current.rowHeight, topPitch);
       }
     },
-    onFinalize: () => marquee.set(null),
+    onFinalize: () => {
+      marquee.set(null);
+      isTouched.set(false);
+    },
   });
 
   const longPress = useLongPressGesture({

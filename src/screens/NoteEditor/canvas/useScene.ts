@@ -6,20 +6,20 @@ import { createScene, type Scene } from './scene';
 import type { SceneWindow } from './sceneWindow';
 import type { DrawnClips } from './useDrawnClips';
 
-export function useScene(drawnClips: DrawnClips, window: SceneWindow): Scene {
+export function useScene(drawnClips: DrawnClips, sceneWindow: SceneWindow): Scene {
   const { openClip, originalBoxes, otherClips } = drawnClips;
   const { tuning, selectedNoteIds } = useNoteEditor();
   const theme = useTheme();
   const figures = useMemo(
     () => [
-      ...otherClips.flatMap(clip => createOtherFigures(clip, window)),
-      ...createBlobFigures(openClip, originalBoxes, tuning, window),
-      ...(openClip.polyphonic ? [] : createVoiceFigures(openClip, tuning, window)),
+      ...otherClips.flatMap(clip => createOtherFigures(clip, sceneWindow)),
+      ...createBlobFigures(openClip, originalBoxes, tuning, sceneWindow),
+      ...(openClip.polyphonic ? [] : createVoiceFigures(openClip, tuning, sceneWindow)),
     ],
-    [openClip, originalBoxes, otherClips, tuning, window],
+    [openClip, originalBoxes, otherClips, tuning, sceneWindow],
   );
   return useMemo(
-    () => createScene(figures, selectedNoteIds, window, theme),
-    [figures, selectedNoteIds, theme, window],
+    () => createScene(figures, selectedNoteIds, sceneWindow, theme),
+    [figures, selectedNoteIds, theme, sceneWindow],
   );
 }

@@ -6,12 +6,12 @@ import type { ViewportController } from './useViewport';
 
 /** Renders the caller when the view crosses a tile, which is about once per screen of scrolling. */
 export function useSceneWindow({ viewport, getViewport }: ViewportController): SceneWindow {
-  const [window, setWindow] = useState(() => getSceneWindow(getViewport()));
+  const [sceneWindow, setWindow] = useState(() => getSceneWindow(getViewport()));
   useAnimatedReaction(
     () => getSceneWindow(viewport.get()),
     (current, previous) => {
       if (!previous || !areWindowsEqual(current, previous)) scheduleOnRN(setWindow, current);
     },
   );
-  return window;
+  return sceneWindow;
 }

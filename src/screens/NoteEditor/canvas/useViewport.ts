@@ -22,6 +22,8 @@ export interface ViewportController {
   camera: CameraValues;
   /** The region that scrolling stays inside. */
   bounds: SharedValue<Region>;
+  /** True while a finger is on the notes. The view then does not follow the playhead. */
+  isTouched: SharedValue<boolean>;
   /** Returns the view on the JS thread. During a move, it is the view at the move's end. */
   getViewport: () => Viewport;
   moveView: (getTarget: (viewport: Viewport) => Viewport, isAnimated?: boolean) => void;
@@ -56,6 +58,7 @@ export function useViewport(frame: CanvasFrame, scrollBounds: Region): ViewportC
   const pointsPerSec = useSharedValue(100);
   const rowHeight = useSharedValue(24);
   const bounds = useSharedValue(scrollBounds);
+  const isTouched = useSharedValue(false);
   const camera = useMemo(
     () => ({ startSec, topPitch, pointsPerSec, rowHeight }),
     [pointsPerSec, rowHeight, startSec, topPitch],
@@ -88,6 +91,6 @@ export function useViewport(frame: CanvasFrame, scrollBounds: Region): ViewportC
       }
     }
 
-    return { viewport, camera, bounds, getViewport, moveView };
-  }, [bounds, camera, viewport]);
+    return { viewport, camera, bounds, isTouched, getViewport, moveView };
+  }, [bounds, camera, isTouched, viewport]);
 }

@@ -9,11 +9,13 @@ export const POINTS_PER_SEC_RANGE: NumberRange = { min: 20, max: 900 };
 export const ROW_HEIGHT_RANGE: NumberRange = { min: 5, max: 72 };
 
 /** A fitted view keeps short notes wide enough to tap, and a single note from filling it. */
-const FITTED_POINTS_PER_SEC: NumberRange = { min: 64, max: 160 };
+const FITTED_POINTS_PER_SEC: NumberRange = { min: 64, max: 130 };
 const MAX_FITTED_ROW_HEIGHT = 30;
 const FIT_MARGIN_X = 16;
 /** Half the height of a loud note's blob, in rows. */
 const FIT_MARGIN_ROWS = 0.75;
+/** A revealed note has room for one more step. */
+const REVEAL_MARGIN_ROWS = 1.5;
 /** Fingers that are closer than this along an axis do not zoom that axis. */
 const MIN_PINCH_SPAN = 56;
 
@@ -192,9 +194,14 @@ export function areRowsVisible(viewport: Viewport, region: Region): boolean {
   );
 }
 
-/** Scrolls to the rows of `region` unless they are visible. The zoom stays. */
+/** Scrolls as little as the rows of `region` need, or centres them if they do not fit. */
 export function revealRows(viewport: Viewport, region: Region): Viewport {
-  return areRowsVisible(viewport, region) ? viewport : centreRows(viewport, region);
+  if (areRowsVisible(viewport, region)) return viewport;
+  const { height, insetTop, insetBottom, rowHeight, topPitch } = viewport;
+  const min = region.highPitch + REVEAL_MARGIN_ROWS + insetTop / rowHeight;
+  const max = region.lowPitch - REVEAL_MARGIN_ROWS + (height - insetBottom) / rowHeight;
+  if (min > max) return centreRows(viewport, region);
+  return { ...viewport, topPitch: clampNumber(topPitch, min, max) };
 }
 
 export function revealRange(viewport: Viewport, range: TimeRange): Viewport {

@@ -10,8 +10,8 @@ import { useNoteStepping } from '../useNoteStepping';
 /** What the inspector offers while no note is selected. */
 export function NextSteps() {
   const { t } = useTranslation('notes');
-  const { shownNotes, polyphonic, selectNotes } = useNoteEditor();
-  const { queue, stepThroughQueue } = useNoteStepping();
+  const { shownNotes, polyphonic, reviewQueue, selectNotes } = useNoteEditor();
+  const { stepThroughQueue } = useNoteStepping();
   return (
     <Container $gap={6}>
       <Text variant="footnote" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
@@ -25,8 +25,8 @@ export function NextSteps() {
         />
         <Button
           label={
-            queue.isOffPitchOnly
-              ? t('nextSteps.check', { count: queue.notes.length })
+            reviewQueue.isOffPitchOnly
+              ? t('nextSteps.check', { count: reviewQueue.notes.length })
               : t('nextSteps.firstNote')
           }
           isFlexible

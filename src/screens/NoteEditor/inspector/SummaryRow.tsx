@@ -14,7 +14,8 @@ import { useSelectionSummary } from '../useSelectionSummary';
 function ReviewStepper({ noteId }: { noteId: string }) {
   const { t } = useTranslation('notes');
   const { isNarrow, isLandscape } = useLayout();
-  const { queue, stepThroughQueue } = useNoteStepping();
+  const queue = useNoteEditor().reviewQueue;
+  const { stepThroughQueue } = useNoteStepping();
   const total = queue.notes.length;
   const position = queue.notes.findIndex(note => note.id === noteId) + 1;
   const isSpelledOut = queue.isOffPitchOnly && !isNarrow && !isLandscape;

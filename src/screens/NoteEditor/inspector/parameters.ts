@@ -86,8 +86,6 @@ export const PARAMETERS = {
   vibrato: createFieldParameter('vibratoPct', 1, 10, formatPercent),
   volume: { ...createFieldParameter('volumeDb', 0.5, 1, formatDecibels), isVoiceOnly: false },
   sibilants: createFieldParameter('sibilantDb', 0.5, 1, formatDecibels),
-  drift: createFieldParameter('driftPct', 1, 10, formatPercent),
-  formant: createFieldParameter('formantCents', 10, 50, formatCents),
   timing: {
     range: { min: -MAX_MOVE_MS, max: MAX_MOVE_MS },
     neutralValue: 0,
@@ -107,6 +105,8 @@ export const PARAMETERS = {
     setValue: (value, { clip, notes, selectedNoteIds }) =>
       scaleNoteLengths(notes, selectedNoteIds, 2 ** value, clip),
   },
+  drift: createFieldParameter('driftPct', 1, 10, formatPercent),
+  formant: createFieldParameter('formantCents', 10, 50, formatCents),
   transition: {
     ...createRatioScale(NOTE_EDIT_RANGES.transitionSpeedPct, 100),
     buttonStep: 1 / 4,
