@@ -97,5 +97,5 @@ const Grid = styled(Row)`
 
 const Cell = styled.View`
   width: 33.3%;
-  height: 66px;
+  height: 68px;
 `;

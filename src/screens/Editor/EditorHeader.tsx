@@ -8,6 +8,7 @@ import { useOpenProject, useProject } from '../../contexts/ProjectContext';
 import { useMusicalContext } from '../../contexts/useMusicalContext';
 import { useFormatters } from '../../i18n/formatters';
 import { getProjectDurationSec } from '../../model/projectQueries';
+import { useLayout } from '../../theme/useLayout';
 
 export function EditorHeader({ onShowSettings }: { onShowSettings: () => void }) {
   const { t } = useTranslation('editor');
@@ -17,7 +18,8 @@ export function EditorHeader({ onShowSettings }: { onShowSettings: () => void })
   const hasAudio = useProject(project => getProjectDurationSec(project) > 0);
   const { bpm, beatsPerBar, beatUnit } = useMusicalContext();
   const saveStatus = useStore(useOpenProject().session.autoSaver.store, state => state.status);
-  const details = [formatBpm(bpm), `${beatsPerBar}/${beatUnit}`, t(`saveStatus.${saveStatus}`)];
+  const signature = useLayout().isNarrow ? [] : [`${beatsPerBar}/${beatUnit}`];
+  const details = [formatBpm(bpm), ...signature, t(`saveStatus.${saveStatus}`)];
   return (
     <Header
       title={title}

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Column, ContentColumn, Divider } from '../../components/layout';
-import { Screen, useBottomPadding } from '../../components/Screen';
+import { ContentColumn } from '../../components/layout';
+import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
 import { useCommittedProject } from '../../contexts/ProjectContext';
 import { useContextDetection } from '../../contexts/useContextDetection';
@@ -10,13 +10,15 @@ import { useInterruptedWork } from '../../contexts/useInterruptedWork';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLayout } from '../../theme/useLayout';
 import { ClipToolbar } from './ClipToolbar';
-import { ControlDock } from './ControlDock';
 import type { Dialog } from './dialogs/dialog';
 import { EditorDialog } from './dialogs/EditorDialog';
 import { EditorHeader } from './EditorHeader';
+import { EditorLayout, type ModeParts } from './EditorLayout';
 import { EditorNotices } from './EditorNotices';
 import { EmptyProject } from './EmptyProject';
-import { MixView } from './mix/MixView';
+import { MixOverview } from './mix/MixOverview';
+import { TrackCards } from './mix/TrackCards';
+import { WholeMixCard } from './mix/WholeMixCard';
 import { ModeSwitch } from './ModeSwitch';
 import { EditorPanel, type PanelKind } from './panels/EditorPanel';
 import { Timeline } from './timeline/Timeline';
@@ -30,7 +32,6 @@ import { useTrackLimit } from './useTrackLimit';
 export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const { t } = useTranslation('editor');
   const { isLandscape } = useLayout();
-  const bottomPadding = useBottomPadding();
   const content = useCommittedProject(({ tracks, mode }) => (tracks.length > 0 ? mode : 'empty'));
   const { selectedClipId, selectClip } = useClipSelection();
   const timeline = useTimelineValues();
@@ -57,62 +58,70 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
     setIsSnapEnabled(!isSnapEnabled);
   }
 
-  const modeSwitch = content !== 'empty' && !panel && (
-    <ContentColumn>
-      <ModeSwitch />
-    </ContentColumn>
-  );
+  const modeParts: Record<typeof content, ModeParts> = {
+    empty: {},
+    splice: {
+      modeSwitch: <ModeSwitch />,
+      belowTracks: (
+        <TimelineTools
+          timeline={timeline}
+          playhead={playhead}
+          isSnapEnabled={isSnapEnabled}
+          onToggleSnap={toggleSnap}
+          onAddTrack={showAddTrack}
+        />
+      ),
+      toolbar: (
+        <ClipToolbar
+          clipId={selectedClipId}
+          onCrop={() => setPanel('crop')}
+          onShowMore={() => setDialog({ kind: 'more' })}
+        />
+      ),
+    },
+    mix: {
+      modeSwitch: <ModeSwitch />,
+      aboveTracks: <MixOverview playhead={playhead} />,
+      belowTracks: isLandscape && (
+        <DockedCard>
+          <WholeMixCard />
+        </DockedCard>
+      ),
+    },
+  };
 
   return (
     <Screen>
       <EditorHeader onShowSettings={() => setDialog({ kind: 'settings' })} />
-      <Body $isLandscape={isLandscape}>
-        <Column $flex style={isLandscape && { paddingBottom: bottomPadding }}>
-          <EditorNotices isRecovered={route.params?.isRecovered ?? false} />
-          {!isLandscape && modeSwitch}
-          {content === 'empty' && <EmptyProject onAddTrack={showAddTrack} />}
-          {content === 'mix' && <MixView playhead={playhead} selectedClipId={selectedClipId} />}
-          {content === 'splice' && (
-            <Timeline
-              timeline={timeline}
-              playhead={playhead}
-              selectedClipId={selectedClipId}
-              isSnapEnabled={isSnapEnabled}
-              onSelectClip={selectClip}
-              onShowTrackMenu={showTrackMenu}
-              onAddClip={showAddClip}
-            />
-          )}
-          {content === 'splice' && !panel && (
-            <TimelineTools
-              timeline={timeline}
-              playhead={playhead}
-              isSnapEnabled={isSnapEnabled}
-              onToggleSnap={toggleSnap}
-              onAddTrack={showAddTrack}
-            />
-          )}
-        </Column>
-        {panel && (
-          <EditorPanel kind={panel} clipId={selectedClipId} onClose={() => setPanel(null)} />
+      <EditorNotices isRecovered={route.params?.isRecovered ?? false} />
+      <EditorLayout
+        {...modeParts[content]}
+        transport={<TransportBar playhead={playhead} />}
+        panel={
+          panel && (
+            <EditorPanel kind={panel} clipId={selectedClipId} onClose={() => setPanel(null)} />
+          )
+        }
+      >
+        {content === 'empty' && <EmptyProject onAddTrack={showAddTrack} />}
+        {content === 'mix' && (
+          <TrackCards
+            selectedClipId={selectedClipId}
+            footer={isLandscape ? undefined : <WholeMixCard />}
+          />
         )}
-        {!panel && (
-          <ControlDock>
-            {isLandscape && modeSwitch}
-            {content === 'splice' && (
-              <ClipToolbar
-                clipId={selectedClipId}
-                onCrop={() => setPanel('crop')}
-                onShowMore={() => setDialog({ kind: 'more' })}
-              />
-            )}
-            <TransportArea>
-              {content === 'splice' && <Divider />}
-              <TransportBar playhead={playhead} />
-            </TransportArea>
-          </ControlDock>
+        {content === 'splice' && (
+          <Timeline
+            timeline={timeline}
+            playhead={playhead}
+            selectedClipId={selectedClipId}
+            isSnapEnabled={isSnapEnabled}
+            onSelectClip={selectClip}
+            onShowTrackMenu={showTrackMenu}
+            onAddClip={showAddClip}
+          />
         )}
-      </Body>
+      </EditorLayout>
       {dialog && (
         <EditorDialog
           dialog={dialog}
@@ -125,11 +134,6 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   );
 }
 
-const Body = styled.View<{ $isLandscape: boolean }>`
-  flex: 1;
-  flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'row' : 'column')};
-`;
-
-const TransportArea = styled.View`
-  margin-top: auto;
+const DockedCard = styled(ContentColumn)`
+  padding-bottom: 12px;
 `;

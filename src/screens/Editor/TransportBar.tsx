@@ -13,6 +13,7 @@ import { useCommittedProject, useOpenProject } from '../../contexts/ProjectConte
 import { formatDuration, formatPosition } from '../../i18n/formatters';
 import { getProjectDurationSec } from '../../model/projectQueries';
 import { SCREEN_MARGIN } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { enableLoop } from './loopRange';
 import type { PlayheadValues } from './usePlayhead';
 import { useTrackLimit } from './useTrackLimit';
@@ -21,6 +22,7 @@ export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const { session, playback } = useOpenProject();
+  const { isNarrow } = useLayout();
   const runWithinTrackLimit = useTrackLimit();
   const durationSec = useCommittedProject(getProjectDurationSec);
   const isLoopEnabled = usePlaybackState(state => state.isLoopEnabled);
@@ -34,7 +36,7 @@ export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
   }
 
   return (
-    <Container>
+    <Container $gap={isNarrow ? 4 : 14}>
       <Row $flex>
         <Column $flex>
           <AnimatedText text={positionText} />
@@ -47,29 +49,27 @@ export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
             {formatDuration(durationSec)}
           </Text>
         </Column>
-        <SideButton>
-          <IconButton
-            icon="stop"
-            label={t('stop')}
-            isDisabled={isSilent}
-            onPress={() => playback.stop()}
-          />
-        </SideButton>
+
+        <IconButton
+          icon="stop"
+          label={t('stop')}
+          isDisabled={isSilent}
+          onPress={() => playback.stop()}
+        />
       </Row>
       <PlayButton isDisabled={isSilent} />
       <Row $flex $justify="space-between">
-        <SideButton>
-          <IconButton
-            icon="repeat"
-            label={t('loop')}
-            color={isLoopEnabled ? 'accent' : 'textSecondary'}
-            background={isLoopEnabled ? 'surfaceRaised' : undefined}
-            iconSize={22}
-            isSelected={isLoopEnabled}
-            isDisabled={isSilent}
-            onPress={toggleLoop}
-          />
-        </SideButton>
+        <IconButton
+          icon="repeat"
+          label={t('loop')}
+          color={isLoopEnabled ? 'accent' : 'textSecondary'}
+          background={isLoopEnabled ? 'surfaceRaised' : undefined}
+          iconSize={22}
+          isSelected={isLoopEnabled}
+          isDisabled={isSilent}
+          onPress={toggleLoop}
+        />
+
         <RecordButton
           aria-label={t('record')}
           onPress={() => runWithinTrackLimit(() => navigation.navigate('Recording'))}
@@ -83,13 +83,6 @@ export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
 
 const Container = styled(Row)`
   padding: 10px ${SCREEN_MARGIN}px 0;
-`;
-
-/** The space beside the play button grows with the bar's width. */
-const SideButton = styled.View`
-  width: 44%;
-  min-width: 44px;
-  align-items: center;
 `;
 
 const RecordButton = styled(Touchable)`

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
 import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { SliderRow } from '../../../components/SliderRow';
@@ -11,11 +13,14 @@ import { CLIP_GAIN_RANGE_DB, setClipFade, updateClip } from '../../../reducers/c
 
 const MAX_FADE_SEC = 10;
 const FADE_STEP_SEC = 0.05;
+/** The two fades share a row where each has this width for its label and value. */
+const MIN_FADE_WIDTH = 156;
 
 export function SoundControls({ clip }: { clip: Clip }) {
   const { t } = useTranslation('editor');
   const { formatDecibels, formatQuantity } = useFormatters();
   const { session } = useOpenProject();
+  const { fontScale } = useWindowDimensions();
   const createLiveEdit = useLiveEdit();
   return (
     <Column>
@@ -28,9 +33,9 @@ export function SoundControls({ clip }: { clip: Clip }) {
         step={0.5}
         origin={0}
       />
-      <Row $gap={20}>
+      <FadeRow>
         {(['fadeIn', 'fadeOut'] as const).map(fade => (
-          <Column key={fade} $flex>
+          <FadeCell key={fade} $minWidth={MIN_FADE_WIDTH * fontScale}>
             <SliderRow
               {...createLiveEdit('clip.fade', (draft, fadeSec) =>
                 setClipFade(draft, clip.id, `${fade}Sec`, fadeSec),
@@ -42,9 +47,9 @@ export function SoundControls({ clip }: { clip: Clip }) {
               max={Math.min(MAX_FADE_SEC, clip.outSec - clip.inSec)}
               step={FADE_STEP_SEC}
             />
-          </Column>
+          </FadeCell>
         ))}
-      </Row>
+      </FadeRow>
       {(['interferenceFilter', 'humFilter'] as const).map(filter => (
         <ListRow key={filter} title={t(filter)} subtitle={t(`${filter}Detail`)}>
           <Switch
@@ -61,3 +66,13 @@ export function SoundControls({ clip }: { clip: Clip }) {
     </Column>
   );
 }
+
+const FadeRow = styled(Row)`
+  flex-wrap: wrap;
+  column-gap: 20px;
+`;
+
+const FadeCell = styled.View<{ $minWidth: number }>`
+  flex: 1;
+  min-width: ${({ $minWidth }) => $minWidth}px;
+`;

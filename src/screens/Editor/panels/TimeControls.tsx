@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SettingRow } from '../../../components/SettingRow';
@@ -12,6 +13,7 @@ import { useCommittedMusicalContext } from '../../../contexts/useMusicalContext'
 import { formatDuration, useFormatters } from '../../../i18n/formatters';
 import { getBarSec, getBeatSec } from '../../../music/grid';
 import type { RangeEdge } from '../../../reducers/clipTiming';
+import { useLayout } from '../../../theme/useLayout';
 
 interface TimeControlsProps {
   /** The project time of each edge that can be set. */
@@ -40,10 +42,8 @@ export function TimeControls({ edges, onChange }: TimeControlsProps) {
     <>
       {edges.map(({ edge, timeSec }) => (
         <SettingRow key={edge} label={t(`edge.${edge}`)}>
-          <Chip
-            icon="map-marker-outline"
-            label={t('playheadShort')}
-            aria-label={t(`atPlayhead.${edge}`)}
+          <PlayheadButton
+            label={t(`atPlayhead.${edge}`)}
             onPress={() => onChange(edge, playback.store.getState().positionSec)}
           />
           <Stepper
@@ -69,6 +69,24 @@ export function TimeControls({ edges, onChange }: TimeControlsProps) {
         onChange={setStepName}
       />
     </>
+  );
+}
+
+function PlayheadButton({ label, onPress }: { label: string; onPress: () => void }) {
+  const { t } = useTranslation('editor');
+  const { isNarrow, isLandscape } = useLayout();
+  const icon = 'map-marker-outline';
+  return isNarrow || isLandscape ? (
+    <IconButton
+      icon={icon}
+      label={label}
+      background="surfaceRaised"
+      size={38}
+      iconSize={18}
+      onPress={onPress}
+    />
+  ) : (
+    <Chip icon={icon} label={t('playheadShort')} aria-label={label} onPress={onPress} />
   );
 }
 

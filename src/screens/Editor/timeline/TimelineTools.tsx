@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Row, Spacer } from '../../../components/layout';
+import { addOpacity } from '../../../theme/themes';
 import { useLayout } from '../../../theme/useLayout';
 import type { PlayheadValues } from '../usePlayhead';
 import { fitTimeline, readViewport, zoomTimeline, type TimelineValues } from './timelineValues';
@@ -31,7 +32,7 @@ function stepZoom(timeline: TimelineValues, playhead: PlayheadValues, scale: num
 export function TimelineTools(props: TimelineToolsProps) {
   const { timeline, playhead, isSnapEnabled, onToggleSnap, onAddTrack } = props;
   const { t } = useTranslation('editor');
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLandscape } = useLayout();
   const look = { iconSize: 20, color: 'textSecondary' } as const;
   return (
     <Container>
@@ -47,7 +48,7 @@ export function TimelineTools(props: TimelineToolsProps) {
         isSelected={isSnapEnabled}
         onPress={onToggleSnap}
       />
-      {!isNarrow && (
+      {!isNarrow && !isLandscape && (
         <IconButton
           {...look}
           icon="arrow-expand-horizontal"
@@ -73,6 +74,8 @@ export function TimelineTools(props: TimelineToolsProps) {
 
 const Container = styled(Row)`
   padding: 0 4px 0 8px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => addOpacity(theme.colors.border, 0.6)};
 `;
 
 const AddButtonSlot = styled.View`
