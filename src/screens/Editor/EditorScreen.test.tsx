@@ -55,6 +55,16 @@ test("a project's only clip starts selected", async () => {
   expect(screen.getByRole('button', { name: /^Lead vocal, / })).toBeSelected();
 });
 
+test("a screen reader's action selects the next clip", async () => {
+  await launchEditor();
+
+  fireEvent(screen.getByRole('button', { name: /^Lead vocal, / }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'next' },
+  });
+
+  expect(screen.getByRole('button', { name: /^Piano, / })).toBeSelected();
+});
+
 test('Split cuts the selected clip at the playhead and selects the second part', async () => {
   await launchEditor();
   await pressControl(/^Lead vocal, /);

@@ -20,7 +20,12 @@ interface AssetChooserProps {
 export function AssetChooser({ trackId, onClose }: AssetChooserProps) {
   const { t } = useTranslation('editor');
   const { session, playback } = useOpenProject();
-  const assets = useCommittedProject(project => project.assets);
+  const { assets, tracks } = useCommittedProject(project => project);
+
+  function describeAsset({ id, durationSec }: AudioAsset): string {
+    const track = tracks.find(({ clips }) => clips.some(clip => clip.assetId === id));
+    return track ? `${formatDuration(durationSec)} · ${track.name}` : formatDuration(durationSec);
+  }
 
   function addAsset(asset: AudioAsset) {
     onClose();
@@ -35,7 +40,7 @@ export function AssetChooser({ trackId, onClose }: AssetChooserProps) {
             key={asset.id}
             icon={asset.source === 'recording' ? 'microphone-outline' : 'music-note'}
             title={getAssetTitle(asset)}
-            subtitle={formatDuration(asset.durationSec)}
+            subtitle={describeAsset(asset)}
             onPress={() => addAsset(asset)}
           >
             <Thumbnail>

@@ -25,7 +25,7 @@ interface TrackCardProps {
   selectedClipId: string | undefined;
 }
 
-export const TrackCard = memo(function TrackCard({ track, selectedClipId }: TrackCardProps) {
+export const TrackCard = memo(function TrackCardContent({ track, selectedClipId }: TrackCardProps) {
   const { t } = useTranslation('editor');
   const { formatDecibels } = useFormatters();
   const createLiveEdit = useLiveEdit();

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { useServices } from '../../../contexts/AppContext';
-import { useCommittedProject } from '../../../contexts/ProjectContext';
+import { useCommittedProject, useOpenProject } from '../../../contexts/ProjectContext';
 import { formatPosition } from '../../../i18n/formatters';
 import type { Clip } from '../../../model/project';
 import { getClipEndSec, getProjectDurationSec } from '../../../model/projectQueries';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { sortClipsByStart } from './scene';
+import { createScene, sortClipsByStart } from './scene';
 import type { TimelineValues } from './timelineValues';
 import { getClipHeight, TRACK_HEADER_HEIGHT } from './viewport';
 
@@ -61,10 +61,19 @@ export function ClipButtons({ timeline, selectedClipId, ...buttonProps }: ClipBu
   );
 }
 
-const ClipButton = memo(function ClipButton(props: ClipButtonProps) {
+const ClipButton = memo(function ClipButtonContent(props: ClipButtonProps) {
   const { clip, trackName, trackIndex, trackHeight, durationSec, isSelected, onSelectClip } = props;
   const { t } = useTranslation('editor');
   const { device } = useServices();
+  const { session } = useOpenProject();
+
+  /** A selected clip scrolls into view, so a screen reader reaches every clip with no drag. */
+  function selectAdjacentClip(direction: number) {
+    const { clips } = createScene(session.getProject());
+    const adjacentClip = clips[clips.findIndex(({ id }) => id === clip.id) + direction];
+    if (adjacentClip) onSelectClip(adjacentClip.id);
+  }
+
   return (
     <Target
       role="button"
@@ -74,6 +83,14 @@ const ClipButton = memo(function ClipButton(props: ClipButtonProps) {
         end: formatPosition(getClipEndSec(clip)),
       })}
       aria-selected={isSelected}
+      accessibilityActions={[
+        { name: 'next', label: t('nextClip') },
+        { name: 'previous', label: t('previousClip') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === 'next') selectAdjacentClip(1);
+        if (nativeEvent.actionName === 'previous') selectAdjacentClip(-1);
+      }}
       delayLongPress={250}
       onPress={() => onSelectClip(clip.id)}
       onLongPress={() => {

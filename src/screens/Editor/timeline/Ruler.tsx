@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import { useCanvasFont } from '../../../components/useCanvasFont';
 import { WorkletCanvas } from '../../../components/WorkletCanvas';
 import { usePlaybackState } from '../../../contexts/playbackHooks';
@@ -22,7 +23,6 @@ interface RulerProps {
   isSnapEnabled?: boolean;
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_SEC = 1;
 
 /** The time scale and the loop region. To a screen reader it is the playhead's slider. */
@@ -45,19 +45,16 @@ export function Ruler({ viewport, playhead, isSnapEnabled }: RulerProps) {
     viewport.get().width > 0 ? { viewport: viewport.get(), loop: loop.get(), colors, font } : null,
   );
 
+  function stepPlayhead(direction: number) {
+    playback.seek(playback.store.getState().positionSec + direction * ACCESSIBILITY_STEP_SEC);
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <Container
-        accessible
-        collapsable={false}
-        role="slider"
-        aria-label={t('playhead')}
+        {...getAdjustableProps(t('playhead'), stepPlayhead)}
         aria-valuetext={positionText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-          playback.seek(playback.store.getState().positionSec + direction * ACCESSIBILITY_STEP_SEC);
-        }}
+        collapsable={false}
       >
         <WorkletCanvas frame={frame} drawFrame={drawRuler} />
       </Container>

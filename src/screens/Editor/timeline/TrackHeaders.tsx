@@ -38,7 +38,7 @@ export function TrackHeaders({ timeline, ...headerProps }: TrackHeadersProps) {
   );
 }
 
-const TrackHeader = memo(function TrackHeader(props: TrackHeaderProps) {
+const TrackHeader = memo(function TrackHeaderContent(props: TrackHeaderProps) {
   const { track, trackHeight, onShowTrackMenu, onAddClip } = props;
   const { t } = useTranslation('editor');
   return (

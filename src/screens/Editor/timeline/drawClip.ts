@@ -5,10 +5,10 @@ import {
   type SkFont,
   type SkPaint,
 } from '@shopify/react-native-skia';
+import { drawRoundedBox, setFill, setStroke, type Box } from '../../../components/canvasPaints';
 import { getClipEndSec } from '../../../model/projectQueries';
 import type { Theme } from '../../../theme/themes';
 import type { ClipDrag } from './clipDrag';
-import { drawRoundedBox, setFill, setStroke, type Box } from './paints';
 import type { PeakTiles } from './peakTiles';
 import type { Scene, SceneClip } from './scene';
 import { convertTimeToX, getClipHeight, getClipTop, type Viewport } from './viewport';

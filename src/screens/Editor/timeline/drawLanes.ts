@@ -1,9 +1,9 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import { drawRoundedBox, setFill, setStroke } from '../../../components/canvasPaints';
 import { formatPosition } from '../../../i18n/formatters';
 import { clampNumber } from '../../../model/limits';
 import { getPartSec, type ClipDrag } from './clipDrag';
 import { drawClip, type LanesFrame } from './drawClip';
-import { drawRoundedBox, setFill, setStroke } from './paints';
 import { chooseGridStepSec, findNearestGridLineSec } from './snapping';
 import { convertTimeToX, getClipTop, getTrackIndex, getVisibleRange } from './viewport';
 

@@ -1,8 +1,8 @@
 import type { TimeRange } from '@pitchloom/audio-engine';
 import type { SkCanvas, SkFont, SkPaint } from '@shopify/react-native-skia';
+import { drawRoundedBox, setFill } from '../../../components/canvasPaints';
 import { clampNumber } from '../../../model/limits';
 import type { Theme } from '../../../theme/themes';
-import { drawRoundedBox, setFill } from './paints';
 import { listRulerMarks, RULER_HEIGHT } from './rulerGeometry';
 import { convertTimeToX, type Viewport } from './viewport';
 

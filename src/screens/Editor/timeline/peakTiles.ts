@@ -2,7 +2,7 @@ import { convertProjectToAssetSec, getClipEndSec } from '../../../model/projectQ
 import type { Scene, SceneAsset } from './scene';
 import { getTrackIndex, getVisibleRange, type Viewport } from './viewport';
 
-/** Runs of `TILE_PEAK_COUNT` peak amplitudes, by `getTileKey`. */
+/** Runs of `TILE_PEAK_COUNT` peak amplitudes by `getTileKey`, and each asset's overview by its id. */
 export type PeakTiles = Record<string, number[]>;
 
 export interface TileAddress {
@@ -49,8 +49,8 @@ function estimatePeak(tiles: PeakTiles, asset: SceneAsset, level: number, assetS
     const tile = tiles[getTileKey(asset.id, level + offset, Math.floor(index / TILE_PEAK_COUNT))];
     if (tile) return tile[index % TILE_PEAK_COUNT];
   }
-  const { overviewPeaks, durationSec } = asset;
-  return overviewPeaks[Math.floor((assetSec / durationSec) * overviewPeaks.length)] ?? 0;
+  const overview = tiles[asset.id] ?? [];
+  return overview[Math.floor((assetSec / asset.durationSec) * overview.length)] ?? 0;
 }
 
 /** Returns the peaks from `firstIndex` up to `endIndex`, estimated where a tile is not loaded. */

@@ -17,7 +17,6 @@ export interface ClipPlacement extends ClipTiming {
 export interface SceneAsset {
   id: string;
   durationSec: number;
-  overviewPeaks: number[];
 }
 
 export interface SceneClip extends ClipPlacement {
@@ -44,7 +43,7 @@ export interface Scene {
 /** Keeps near-silence from being enlarged to full height. */
 const MIN_FULL_SCALE = 0.05;
 
-/** Clips are immutable, so an edit converts, and sends to the UI thread, only those it changed. */
+/** Clips are immutable, so an edit converts only those that it changed. */
 const sceneClipCache = new WeakMap<Clip, SceneClip>();
 
 function listSoundingRanges(clip: Clip): TimeRange[] | null {
@@ -68,7 +67,7 @@ function getSceneClip(project: Project, clip: Clip, trackIndex: number): SceneCl
     outSec,
     fadeInSec,
     fadeOutSec,
-    asset: { id: clip.assetId, durationSec, overviewPeaks },
+    asset: { id: clip.assetId, durationSec },
     peakScale: 10 ** (clip.gainDb / 20) / Math.max(MIN_FULL_SCALE, ...overviewPeaks),
     isMuted: clip.mute,
     soundingRanges: listSoundingRanges(clip),

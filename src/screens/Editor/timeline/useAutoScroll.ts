@@ -19,7 +19,7 @@ function revealRange(timeline: TimelineValues, startSec: number, endSec: number)
   timeline.scrollX.set(getScrollXForTime(viewport, startSec));
 }
 
-/** Keeps the playhead and the selected clip in view, and the tracks within their scroll range. */
+/** Brings the first audio, the playhead, a new track and the selected clip into view. */
 export function useAutoScroll(
   timeline: TimelineValues,
   playheadSec: DerivedValue<number>,
@@ -51,19 +51,26 @@ export function useAutoScroll(
   }, [isPlaying, playheadSec, timeline]);
 
   useAnimatedReaction(
+    () => ({ trackCount: scene.get().tracks.length, height: size.get().height }),
+    ({ trackCount, height }, previous) => {
+      if (trackCount === previous?.trackCount && height === previous.height) return;
+      const maxScrollY = getScrollYLimits(readViewport(timeline), trackCount).max;
+      const isTrackAdded = previous !== null && trackCount > previous.trackCount;
+      if (isTrackAdded || scrollY.get() > maxScrollY) scrollY.set(withTiming(maxScrollY));
+    },
+  );
+
+  useAnimatedReaction(
     () => {
       const clip = scene.get().clips.find(candidate => candidate.id === selectedClipId);
-      const { height } = size.get();
-      const trackCount = scene.get().tracks.length;
-      const key = [clip?.id, clip?.trackIndex, clip?.startSec, height, trackCount].join();
-      return { key, clip, trackCount };
+      return { clip, key: [clip?.id, clip?.trackIndex, clip?.startSec, size.get().height].join() };
     },
-    ({ key, clip, trackCount }, previous) => {
+    ({ clip, key }, previous) => {
+      if (!clip || !previous || key === previous.key || isTouched.get()) return;
       const viewport = readViewport(timeline);
-      if (key === previous?.key || viewport.height === 0 || isTouched.get()) return;
-      const targetY = clip ? getScrollYForTrack(viewport, clip.trackIndex) : viewport.scrollY;
-      scrollY.set(withTiming(Math.min(targetY, getScrollYLimits(viewport, trackCount).max)));
-      if (clip) revealRange(timeline, clip.startSec, getClipEndSec(clip));
+      const maxScrollY = getScrollYLimits(viewport, scene.get().tracks.length).max;
+      scrollY.set(withTiming(Math.min(getScrollYForTrack(viewport, clip.trackIndex), maxScrollY)));
+      revealRange(timeline, clip.startSec, getClipEndSec(clip));
     },
   );
 }

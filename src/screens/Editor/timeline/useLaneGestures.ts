@@ -17,12 +17,14 @@ export function useLaneGestures(timeline: TimelineValues, clipDrag: ClipDragHand
   const { scene, scrollX, scrollY, isTouched } = timeline;
   const { startDrag, moveDrag, endDrag } = clipDrag;
   const origin = useSharedValue({ x: 0, y: 0 });
+  const isMultiTouch = useSharedValue(false);
   const action = useSharedValue<PanAction>('scrollTime');
 
   const pan = usePanGesture({
     testID: 'timeline-pan',
     minDistance: ACTIVATION_DISTANCE,
     averageTouches: true,
+    onTouchesDown: ({ numberOfTouches }) => isMultiTouch.set(numberOfTouches > 1),
     onBegin: ({ x, y }) => {
       cancelAnimation(scrollX);
       cancelAnimation(scrollY);
@@ -30,14 +32,14 @@ export function useLaneGestures(timeline: TimelineValues, clipDrag: ClipDragHand
       isTouched.set(true);
     },
     // The distance comes from `origin`, because a gesture's translation restarts at activation.
-    onActivate: ({ x, y, numberOfPointers }) => {
+    onActivate: ({ x, y }) => {
       const isVertical = Math.abs(y - origin.get().y) > Math.abs(x - origin.get().x);
-      if (numberOfPointers > 1) action.set('scrollTime');
+      if (isMultiTouch.get()) action.set('scrollTime');
       else if (startDrag(origin.get())) action.set('dragClip');
       else action.set(isVertical ? 'scrollTracks' : 'scrollTime');
     },
-    onUpdate: ({ x, y, changeX, changeY, numberOfPointers }) => {
-      if (numberOfPointers > 1 && action.get() !== 'scrollTime') {
+    onUpdate: ({ x, y, changeX, changeY }) => {
+      if (isMultiTouch.get() && action.get() !== 'scrollTime') {
         endDrag(false);
         action.set('scrollTime');
       }

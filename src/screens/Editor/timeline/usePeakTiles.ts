@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../../contexts/AppContext';
-import { useOpenProject } from '../../../contexts/ProjectContext';
+import { useCommittedProject, useOpenProject } from '../../../contexts/ProjectContext';
 import { getDefaultFilters } from '../../../model/project';
 import { getAsset } from '../../../model/projectQueries';
 import { createAssetInput } from '../../../services/engine/createMix';
@@ -34,6 +34,13 @@ export function usePeakTiles({ viewport }: TimelineValues): SharedValue<PeakTile
   const { session } = useOpenProject();
   const tiles = useSharedValue<PeakTiles>({});
   const latestWindow = useRef<TileWindow>(undefined);
+
+  const assets = useCommittedProject(project => project.assets);
+  useEffect(() => {
+    for (const { id, overviewPeaks } of Object.values(assets)) {
+      storeTile(tiles, { key: id, peaks: overviewPeaks, evictedKeys: [] });
+    }
+  }, [assets, tiles]);
 
   const loader = useMemo(() => {
     async function loadPeaks({ assetId, level, index }: TileAddress) {
