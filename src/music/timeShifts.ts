@@ -1,3 +1,4 @@
+import { clampNumber } from '../model/limits';
 import { NOTE_EDIT_RANGES, type Note } from '../model/note';
 import { areNotesConnected, getGapSec, getLeadInStartSec } from './noteBounds';
 
@@ -22,10 +23,6 @@ interface RequestedShifts extends TimeShifts {
 
 function createTimeShifts(noteCount: number): TimeShifts {
   return { startSec: new Float64Array(noteCount), endSec: new Float64Array(noteCount) };
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return value < minimum ? minimum : value > maximum ? maximum : value;
 }
 
 function getGrowthSec(note: Note): number {
@@ -57,7 +54,7 @@ function computeRequestedShifts(notes: readonly Note[]): RequestedShifts {
     const pushSec =
       next.timeOffsetSec === 0
         ? overlapSec
-        : clampValue(getGrowthSec(note), Math.min(overlapSec, 0), Math.max(overlapSec, 0));
+        : clampNumber(getGrowthSec(note), Math.min(overlapSec, 0), Math.max(overlapSec, 0));
     startSec[index + 1] = pushSec;
     endSec[index] -= overlapSec - pushSec;
     isEndDisplaced[index] = Math.abs(overlapSec - pushSec) > SHIFT_TOLERANCE_SEC ? 1 : 0;
@@ -92,29 +89,52 @@ function computeShiftLimits(notes: readonly Note[], requested: TimeShifts) {
   return { minimum, maximum };
 }
 
+type ShiftLimits = ReturnType<typeof computeShiftLimits>;
+
+/** A move that meets a limit stops there and leaves the note's length alone. */
+function keepsLength(notes: readonly Note[], requested: RequestedShifts, index: number): boolean {
+  return notes[index].timeOffsetSec !== 0 && !requested.isEndDisplaced[index];
+}
+
+/** Reduces `requested`, from the last note to the first, to what the later notes allow. */
+function applyLaterLimits(
+  notes: readonly Note[],
+  requested: RequestedShifts,
+  { minimum, maximum }: ShiftLimits,
+) {
+  for (let index = notes.length - 1; index >= 0; index--) {
+    let endSec = requested.endSec[index];
+    if (index + 1 < notes.length) {
+      const nextStartSec = requested.startSec[index + 1];
+      endSec = areNotesConnected(notes[index], notes[index + 1])
+        ? nextStartSec
+        : Math.min(endSec, nextStartSec + getSlackSec(notes[index], notes[index + 1]));
+    }
+    endSec = clampNumber(endSec, minimum.endSec[index], maximum.endSec[index]);
+
+    let startSec = requested.startSec[index];
+    if (keepsLength(notes, requested, index)) {
+      const stoppedSec = startSec + (endSec - requested.endSec[index]);
+      startSec = clampNumber(stoppedSec, Math.min(startSec, 0), Math.max(startSec, 0));
+    }
+    requested.startSec[index] = clampNumber(
+      startSec,
+      minimum.startSec[index],
+      maximum.startSec[index],
+    );
+    requested.endSec[index] = endSec;
+  }
+}
+
 /** Returns the shifts nearest to the notes' timing edits that keep every length within range. */
 export function computeTimeShifts(notes: readonly Note[]): TimeShifts {
   const requested = computeRequestedShifts(notes);
-  const { minimum, maximum } = computeShiftLimits(notes, requested);
+  const limits = computeShiftLimits(notes, requested);
+  applyLaterLimits(notes, requested, limits);
   const shifts = createTimeShifts(notes.length);
   for (let index = 0; index < notes.length; index++) {
     const note = notes[index];
-    const requestedStartSec = requested.startSec[index];
-    const requestedEndSec = requested.endSec[index];
-    // A move that meets a limit stops there and leaves the note's length alone.
-    const keepsLength = note.timeOffsetSec !== 0 && !requested.isEndDisplaced[index];
-
-    let startSec = requestedStartSec;
-    if (keepsLength) {
-      const reachableEndSec = clampValue(
-        requestedEndSec,
-        minimum.endSec[index],
-        maximum.endSec[index],
-      );
-      const reachableSec = startSec + (reachableEndSec - requestedEndSec);
-      startSec = clampValue(reachableSec, Math.min(startSec, 0), Math.max(startSec, 0));
-    }
-    startSec = clampValue(startSec, minimum.startSec[index], maximum.startSec[index]);
+    let startSec = requested.startSec[index];
     if (index === 0) {
       startSec = Math.max(startSec, Math.min(MINIMUM_GAP_SEC - getLeadInStartSec(note), 0));
     } else if (areNotesConnected(notes[index - 1], note)) {
@@ -123,13 +143,20 @@ export function computeTimeShifts(notes: readonly Note[]): TimeShifts {
       startSec = Math.max(startSec, shifts.endSec[index - 1] - getSlackSec(notes[index - 1], note));
     }
 
-    const endSec = clampValue(
-      keepsLength ? requestedEndSec + (startSec - requestedStartSec) : requestedEndSec,
+    const carriedSec = keepsLength(notes, requested, index)
+      ? startSec - requested.startSec[index]
+      : 0;
+    const endSec = clampNumber(
+      requested.endSec[index] + carriedSec,
       startSec + MINIMUM_GROWTH * note.lengthSec,
       startSec + MAXIMUM_GROWTH * note.lengthSec,
     );
     shifts.startSec[index] = startSec;
-    shifts.endSec[index] = clampValue(endSec, minimum.endSec[index], maximum.endSec[index]);
+    shifts.endSec[index] = clampNumber(
+      endSec,
+      limits.minimum.endSec[index],
+      limits.maximum.endSec[index],
+    );
   }
   return shifts;
 }
