@@ -17,6 +17,7 @@ export function SettingRow({ label, children }: PropsWithChildren<{ label: strin
 
 const Container = styled(Row)`
   flex-wrap: wrap;
+  align-content: center;
   min-height: 38px;
 `;
 

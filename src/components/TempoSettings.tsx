@@ -10,7 +10,6 @@ import { addTap, estimateTappedBpm } from '../music/tapTempo';
 import type { ContextValues } from '../reducers/musicalContext';
 import { Chip } from './Chip';
 import { DetectionStatus } from './DetectionStatus';
-import { Field } from './Field';
 import { Column, Row } from './layout';
 import { SegmentedControl } from './SegmentedControl';
 import { SettingRow } from './SettingRow';
@@ -37,17 +36,15 @@ export function TempoSettings(props: TempoSettingsProps) {
   return (
     <Column $gap={10}>
       <BpmControls {...props} />
-      <Field label={t('timeSignature')}>
-        <SegmentedControl
-          label={t('timeSignature')}
-          segments={TIME_SIGNATURES.map(value => ({ value, label: value }))}
-          value={`${context.beatsPerBar}/${context.beatUnit}`}
-          onChange={signature => {
-            const [beatsPerBar, beatUnit] = signature.split('/').map(Number);
-            onChange({ beatsPerBar, beatUnit });
-          }}
-        />
-      </Field>
+      <SegmentedControl
+        label={t('timeSignature')}
+        segments={TIME_SIGNATURES.map(value => ({ value, label: value }))}
+        value={`${context.beatsPerBar}/${context.beatUnit}`}
+        onChange={signature => {
+          const [beatsPerBar, beatUnit] = signature.split('/').map(Number);
+          onChange({ beatsPerBar, beatUnit });
+        }}
+      />
       <DownbeatControls {...props} />
     </Column>
   );

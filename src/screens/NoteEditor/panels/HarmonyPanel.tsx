@@ -9,6 +9,7 @@ import { useCommittedMusicalContext } from '../../../contexts/useMusicalContext'
 import { createId } from '../../../model/id';
 import { MAX_TRACK_COUNT } from '../../../model/limits';
 import { HARMONY_MODES, MAX_VOICE_COUNT, type HarmonyVoice } from '../../../music/harmony';
+import { getTuningContext, isOffPitch } from '../../../music/intonation';
 import {
   addHarmonyTracks,
   createVoiceNotes,
@@ -76,6 +77,14 @@ export function HarmonyPanel(props: PanelProps) {
     return track && getTrackColor(track.colorIndex);
   }
 
+  function getHint() {
+    if (tracks.length === MAX_VOICE_COUNT) return t('harmony.voiceLimit');
+    // The voices copy the lead's pitch, errors included.
+    const tuning = getTuningContext(context, clip.noteMap.polyphonic);
+    const count = lead.sungNotes.filter(({ note }) => isOffPitch(note, tuning)).length;
+    return count > 0 ? t('harmony.tuneFirst', { count }) : t('harmony.hint');
+  }
+
   function getNotice() {
     if (lead.sungNotes.length === 0) return t('harmony.noNotes');
     if (choice.isFull && freeTrackCount < MAX_VOICE_COUNT)
@@ -86,12 +95,11 @@ export function HarmonyPanel(props: PanelProps) {
   // Following the chords needs one melodic line.
   const modes = HARMONY_MODES.filter(mode => mode !== 'followChords' || !clip.noteMap.polyphonic);
   const scopeKey = selectedNoteIds.size > 0 ? 'selectedNotes' : 'allNotes';
-  const hintKey = tracks.length === MAX_VOICE_COUNT ? 'harmony.voiceLimit' : 'harmony.hint';
   const notice = getNotice();
   return (
     <EditPanel
       title={t('harmony.title')}
-      subtitle={`${t(scopeKey, { count: lead.sungNotes.length })} · ${t(hintKey)}`}
+      subtitle={`${t(scopeKey, { count: lead.sungNotes.length })} · ${getHint()}`}
       recipe={recipe}
       historyLabel="harmony.add"
       applyLabel={recipe ? t('harmony.apply', { count: tracks.length }) : t('harmony.chooseVoice')}
