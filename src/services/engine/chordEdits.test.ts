@@ -1,31 +1,24 @@
-import { NEUTRAL_NOTE_EDITS, type Note } from '../../model/note';
+import { createNote } from '../../../test/support/builders';
+import type { Note } from '../../model/note';
 import { createChordEdits } from './chordEdits';
 
 const FIELD_COUNT = 7;
 const MIDI_FIELD = 2;
 const GAIN_FIELD = 6;
 
-function createNote(fields: Partial<Note>): Note {
-  return {
-    id: 'n0',
-    startSec: 1,
-    lengthSec: 2,
-    leadInSec: 0,
-    tailSec: 0,
-    detectedMidi: 64,
-    octaveCorrection: 0,
-    isUnpitched: false,
-    ...NEUTRAL_NOTE_EDITS,
-    ...fields,
-  };
-}
-
 function packNotes(notes: Note[]): number[] {
   return Array.from(new Float64Array(createChordEdits(notes, false).notes));
 }
 
 test('createChordEdits packs the bounds, pitch and edits of a note', () => {
-  const note = createNote({ pitchOffsetCents: -100, timeOffsetSec: 0.25, lengthScale: 1.5 });
+  const note = createNote({
+    startSec: 1,
+    lengthSec: 2,
+    detectedMidi: 64,
+    pitchOffsetCents: -100,
+    timeOffsetSec: 0.25,
+    lengthScale: 1.5,
+  });
 
   expect(packNotes([note])).toEqual([1, 2, 64, -100, 0.25, 1.5, 1]);
 });
