@@ -161,7 +161,7 @@ li {
   padding: 10px 0;
 }
 .name {
-  font-weight: 500;
+  font-weight: 600;
   overflow-wrap: anywhere;
 }
 .detail {

@@ -7,6 +7,7 @@
     <title>Pitchloom</title>
     <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="/theme.css" />
+    <link rel="stylesheet" href="/fonts.css" />
     <link rel="stylesheet" href="/upload.css" />
     <script type="module" src="/upload.js"></script>
   </head>

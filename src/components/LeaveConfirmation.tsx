@@ -1,11 +1,12 @@
 import {
   CommonActions,
+  useFocusEffect,
   useNavigation,
   usePreventRemove,
   useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppRuntime } from '../contexts/AppContext';
@@ -29,12 +30,22 @@ export function LeaveConfirmation({ isRequired, ...texts }: LeaveConfirmationPro
   const navigation = useNavigation();
   const { key, name } = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const hasImported = useRef(false);
 
   function openEditorBeneath() {
     const routes = [{ name: 'Library' }, { name: 'Editor' }, { key, name }];
+    hasImported.current = true;
     navigation.dispatch(CommonActions.reset({ routes }));
-    showToast(t('addedTo', { title: workspace.getOpenProject()?.session.getProject().title }));
   }
+
+  // An earlier toast would appear in the Import sheet's own host, and close with it.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasImported.current) return;
+      hasImported.current = false;
+      showToast(t('addedTo', { title: workspace.getOpenProject()?.session.getProject().title }));
+    }, [t, workspace]),
+  );
 
   usePreventRemove(isRequired, ({ data }) => {
     Keyboard.dismiss();

@@ -86,7 +86,7 @@ export const states: ScreenState[] = [
       const { endpoint, samples } = await receiveFiles(context);
       const stalled = stallLargeUpload(context);
       // This upload fails when the app closes.
-      uploadWithCurl(endpoint, samples.large, '--max-time', '60').catch(() => {});
+      uploadWithCurl(endpoint, samples.large, '--limit-rate', '10M').catch(() => {});
       await stalled;
     },
   },
@@ -123,12 +123,24 @@ export const states: ScreenState[] = [
     isMainScreen: true,
     async reachState(context) {
       const code = await openUploadPage(context);
-      const stalled = stallLargeUpload(context);
+      const session = await context.page.context().newCDPSession(context.page);
+      const limitUploadRate = (uploadThroughput: number) =>
+        session.send('Network.emulateNetworkConditions', {
+          offline: false,
+          latency: 0,
+          downloadThroughput: -1,
+          uploadThroughput,
+        });
+      await session.send('Network.enable');
+      await limitUploadRate(8e6);
       await context.page.getByRole('textbox').fill(code);
       await context.page.getByRole('heading', { level: 2 }).waitFor();
       const paths = Object.values(createSampleFiles(context));
       await context.page.locator('input[type=file]').setInputFiles(paths);
-      await stalled;
+      await context.page.waitForFunction(
+        () => document.querySelectorAll('progress')[2].value > 0.4,
+      );
+      await limitUploadRate(1e4);
     },
   },
 ];

@@ -84,7 +84,7 @@ export function AddressCard({ host, accessCode }: { host: string; accessCode: Ac
 }
 
 const Instruction = styled(Text)`
-  max-width: 260px;
+  max-width: 236px;
 `;
 
 const AddressRow = styled(Row)`

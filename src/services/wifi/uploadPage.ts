@@ -12,6 +12,7 @@ import {
 const BUNDLED_FILES = new Map([
   ['/', { name: 'upload.html', mediaType: 'text/html' }],
   ['/upload.css', { name: 'upload.css', mediaType: 'text/css' }],
+  ['/fonts.css', { name: 'upload-fonts.css', mediaType: 'text/css' }],
   ['/upload.js', { name: 'upload.js', mediaType: 'text/javascript' }],
   ['/icon.svg', { name: 'upload-icon.svg', mediaType: 'image/svg+xml' }],
 ]);

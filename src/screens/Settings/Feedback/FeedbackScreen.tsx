@@ -52,7 +52,6 @@ export function FeedbackScreen() {
     <Screen>
       <Header title={t('feedback.title')} />
       <ScrollContent gap={14} hasFooter>
-        <WaitingNotice />
         <TextField
           label={t('feedback.message')}
           placeholder={t('feedback.placeholder')}
@@ -83,6 +82,7 @@ export function FeedbackScreen() {
             onPress={() => showSheet('endpoint')}
           />
         </Card>
+        <WaitingNotice />
       </ScrollContent>
       <ScreenFooter>
         <Button

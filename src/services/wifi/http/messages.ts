@@ -64,7 +64,7 @@ export function encodeResponse({ status, mediaType, body }: HttpResponse): Uint8
     `HTTP/1.1 ${status}`,
     `Content-Type: ${mediaType}; charset=utf-8`,
     `Content-Length: ${Buffer.byteLength(body)}`,
-    "Content-Security-Policy: default-src 'self'; frame-ancestors 'none'",
+    "Content-Security-Policy: default-src 'self'; font-src data:; frame-ancestors 'none'",
     'X-Content-Type-Options: nosniff',
     'Cache-Control: no-store',
     'Connection: close',
