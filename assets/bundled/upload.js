@@ -133,6 +133,7 @@ function queueFile(file, row = createRow(file.name)) {
 
   signal.addEventListener('abort', () => finishRow('cancelled'));
   updateRow(row, 'waiting', `${formatByteCount(file.size)} · ${texts.waiting}`, cancelAction);
+  row.scrollIntoView({ block: 'nearest' });
   unfinishedCount++;
   lastUpload = lastUpload.then(async () => {
     const { error } = await uploadFile(file, signal, showProgress);

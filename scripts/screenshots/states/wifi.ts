@@ -2,11 +2,15 @@ import { copyFileSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { listFilesWithCurl, uploadWithCurl } from '../../../dev/driver/runCurl';
 import { DEMO_VOCAL_PATH } from '../../../dev/driver/sampleData';
+import { openWifiTransfer } from '../../../dev/driver/wifiTransfer';
+import { createSystemFakes } from '../../../dev/fakes/createSystemFakes';
 import { SettingsStore } from '../../../src/services/settings/SettingsStore';
 import { MAX_WRONG_ATTEMPT_COUNT } from '../../../src/services/wifi/AccessCode';
 import type { ScreenState, StateContext } from '../ScreenState';
 
 const LARGE_FILE_BYTE_COUNT = 33.9e6;
+/** curl gives up soon after the upload stalls, so that it does not outlive the script. */
+const SLOW_UPLOAD_OPTIONS = ['--limit-rate', '5M', '--speed-limit', '1', '--speed-time', '10'];
 
 async function openWifiScreen({ t, tapControl }: StateContext) {
   await tapControl(t('library:import'));
@@ -34,14 +38,14 @@ function createSampleFiles({ getHost }: StateContext) {
   return { document, take, large };
 }
 
-/** Stops writing a file at 60% of the large one. Resolves when that has happened. */
+/** Stops writing a file at half the size of the large one. Resolves when that has happened. */
 function stallLargeUpload({ getHost }: StateContext): Promise<void> {
   const { files } = getHost().services;
   const { appendBytes, getByteCount } = files;
   return new Promise(resolve => {
     files.appendBytes = async (filePath, bytes) => {
       await appendBytes(filePath, bytes);
-      if ((await getByteCount(filePath)) < 0.6 * LARGE_FILE_BYTE_COUNT) return;
+      if ((await getByteCount(filePath)) < 0.5 * LARGE_FILE_BYTE_COUNT) return;
       resolve();
       await new Promise(() => {});
     };
@@ -58,8 +62,9 @@ async function receiveFiles(context: StateContext) {
 
 /** Shows the upload page in a second tab, which the screenshot then captures. */
 async function openUploadPage(context: StateContext) {
-  const { host, code } = await startTransfer(context);
-  const settings = new SettingsStore(context.getHost().services.keyValueStore);
+  const services = { ...createSystemFakes(), ...context.getHost().services };
+  const { host, code } = await openWifiTransfer(services);
+  const settings = new SettingsStore(services.keyValueStore);
   await settings.loadSettings();
   const { theme, language } = settings.store.getState();
   const viewport = context.page.viewportSize()!;
@@ -85,8 +90,7 @@ export const states: ScreenState[] = [
     async reachState(context) {
       const { endpoint, samples } = await receiveFiles(context);
       const stalled = stallLargeUpload(context);
-      // This upload fails when the app closes.
-      uploadWithCurl(endpoint, samples.large, '--limit-rate', '10M').catch(() => {});
+      uploadWithCurl(endpoint, samples.large, ...SLOW_UPLOAD_OPTIONS).catch(() => {});
       await stalled;
     },
   },
@@ -123,24 +127,12 @@ export const states: ScreenState[] = [
     isMainScreen: true,
     async reachState(context) {
       const code = await openUploadPage(context);
-      const session = await context.page.context().newCDPSession(context.page);
-      const limitUploadRate = (uploadThroughput: number) =>
-        session.send('Network.emulateNetworkConditions', {
-          offline: false,
-          latency: 0,
-          downloadThroughput: -1,
-          uploadThroughput,
-        });
-      await session.send('Network.enable');
-      await limitUploadRate(8e6);
+      const stalled = stallLargeUpload(context);
       await context.page.getByRole('textbox').fill(code);
       await context.page.getByRole('heading', { level: 2 }).waitFor();
       const paths = Object.values(createSampleFiles(context));
       await context.page.locator('input[type=file]').setInputFiles(paths);
-      await context.page.waitForFunction(
-        () => document.querySelectorAll('progress')[2].value > 0.4,
-      );
-      await limitUploadRate(1e4);
+      await stalled;
     },
   },
 ];

@@ -73,7 +73,7 @@ export function PurchaseForm({ isPurchasePending }: { isPurchasePending: boolean
             onPress={() => purchasePlan(planId)}
           />
         )}
-        <LinkRow $justify="space-between">
+        <Row $gap={8} $justify="space-between">
           <Link aria-expanded={areTermsShown} onPress={() => setAreTermsShown(!areTermsShown)}>
             <Text variant="caption" color="textSecondary">
               {t('ads.renews')}
@@ -86,11 +86,11 @@ export function PurchaseForm({ isPurchasePending }: { isPurchasePending: boolean
           </Link>
           <Link aria-label={t('ads.restore')} disabled={isBusy} onPress={restorePurchases}>
             {activeRequest === 'restorePurchases' && <Spinner />}
-            <Text variant="label" color="accent">
+            <Text variant="label" color="accent" align="right">
               {t('ads.restore')}
             </Text>
           </Link>
-        </LinkRow>
+        </Row>
         {areTermsShown && (
           <Terms variant="footnote" color="textSecondary">
             {t(`ads.terms.${device.system}`)}
@@ -108,12 +108,8 @@ const PlanSkeleton = styled.View`
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
 
-const LinkRow = styled(Row)`
-  flex-wrap: wrap;
-  column-gap: 8px;
-`;
-
 const Link = styled(Touchable)`
+  flex-shrink: 1;
   flex-direction: row;
   align-items: center;
   gap: 4px;

@@ -17,6 +17,8 @@ const SUBSCRIPTION_URLS = {
   android: 'https://play.google.com/store/account/subscriptions',
 };
 
+const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+
 function CardTitle(props: { icon: IconName; color: ColorName; title: string; detail: string }) {
   return (
     <Row $gap={12}>
@@ -39,7 +41,7 @@ function SubscriptionCard({ plan, expiresAt }: Entitlement) {
   const showError = useErrorToast();
   const details = [t(`ads.plans.${plan ?? 'monthly'}.name`)];
   if (expiresAt !== null && expiresAt > Date.now()) {
-    const date = new Date(expiresAt).toLocaleDateString(i18n.language, { dateStyle: 'medium' });
+    const date = new Date(expiresAt).toLocaleDateString(i18n.language, DATE_FORMAT);
     details.push(t('ads.paidUntil', { date }));
   }
   const openStore = () =>

@@ -31,9 +31,9 @@ export function AddressCard({ host, accessCode }: { host: string; accessCode: Ac
     <Card $gap={12} $padding={isShort ? '14px' : '24px 14px'} $isCentered>
       {!isShort && <IconTile name="wifi" />}
       <Column $isCentered>
-        <Instruction color="textSecondary" weight="regular" align="center">
+        <Text color="textSecondary" weight="regular" align="center">
           {t('openAddress')}
-        </Instruction>
+        </Text>
         <AddressRow>
           <Text variant={isNarrow ? 'title' : 'largeTitle'} numberOfLines={1} adjustsFontSizeToFit>
             {host}
@@ -82,10 +82,6 @@ export function AddressCard({ host, accessCode }: { host: string; accessCode: Ac
     </Card>
   );
 }
-
-const Instruction = styled(Text)`
-  max-width: 236px;
-`;
 
 const AddressRow = styled(Row)`
   max-width: 100%;
