@@ -59,6 +59,7 @@ async function openMix(context: StateContext): Promise<void> {
   await placePlayhead(context);
   await context.tapControl(context.t('editor:mix'), 'radio');
   await context.tapControl(context.t('play'));
+  await context.page.getByRole('button', { name: context.t('pause') }).waitFor();
 }
 
 /** A state that these buttons reach in turn, from the arrangement with a clip selected. */

@@ -18,16 +18,21 @@ import { enableLoop } from './loopRange';
 import type { PlayheadValues } from './usePlayhead';
 import { useTrackLimit } from './useTrackLimit';
 
+/** From this position the readout has no room for tenths. */
+const HOUR_SEC = 3600;
+
 export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const { session, playback } = useOpenProject();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLandscape } = useLayout();
   const runWithinTrackLimit = useTrackLimit();
   const durationSec = useCommittedProject(getProjectDurationSec);
   const isLoopEnabled = usePlaybackState(state => state.isLoopEnabled);
   const { timeSec } = playhead;
-  const positionText = useDerivedValue(() => formatPosition(timeSec.get()));
+  const positionText = useDerivedValue(() =>
+    timeSec.get() < HOUR_SEC ? formatPosition(timeSec.get()) : formatDuration(timeSec.get()),
+  );
   const isSilent = durationSec === 0;
 
   function toggleLoop() {
@@ -36,7 +41,7 @@ export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
   }
 
   return (
-    <Container $gap={isNarrow ? 4 : 14}>
+    <Container $gap={isNarrow || isLandscape ? 4 : 14}>
       <Row $flex>
         <Column $flex>
           <AnimatedText text={positionText} />

@@ -17,7 +17,6 @@ interface LevelMeterProps {
 }
 
 /** A peak shows at once and falls back slowly, as on a hardware meter. */
-const ATTACK = { duration: 40, easing: Easing.linear };
 const RELEASE = { duration: 240, easing: Easing.linear };
 
 /** The track's left and right levels. Engine updates move them with no React render. */
@@ -41,7 +40,7 @@ function ChannelBar({ trackId, color, channel }: LevelMeterProps & { channel: 'l
       const level = isPlaying ? trackLevels.find(entry => entry.trackId === trackId) : undefined;
       const target = getMeterFraction(level?.[channel] ?? 0);
       if (target === previousTarget) return;
-      fraction.set(withTiming(target, target > previousTarget ? ATTACK : RELEASE));
+      fraction.set(target > previousTarget ? target : withTiming(target, RELEASE));
       previousTarget = target;
     });
   }, [channel, fraction, playback, trackId]);

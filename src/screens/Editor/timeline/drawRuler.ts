@@ -14,33 +14,35 @@ export interface RulerFrame {
   font: SkFont | null;
 }
 
-const LABEL_BASELINE = 23;
+const LABEL_BASELINE = 27;
 const LABEL_OFFSET = 5;
+const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_FADE_WIDTH = 22;
-const MARK_TOP = 14;
+const MARK_TOP = 18;
 const MARK_HEIGHT = 11;
-const LOOP_CENTER_Y = 35;
-const LOOP_BAR_HEIGHT = 4;
-const LOOP_HANDLE_RADIUS = 6.5;
+/** The handles are centred in the ruler, so that a finger on one does not land on a lane. */
+const LOOP_TOP = 11;
+const LOOP_HEIGHT = 26;
+const LOOP_BAR_HEIGHT = 3;
+const LOOP_HANDLE_WIDTH = 7;
 
 function drawLoop(canvas: SkCanvas, paint: SkPaint, frame: RulerFrame, loop: TimeRange) {
   'worklet';
   const { viewport, colors } = frame;
-  const margin = 2 * LOOP_HANDLE_RADIUS;
   const [left, right] = [loop.startSec, loop.endSec].map(timeSec =>
-    clampNumber(convertTimeToX(viewport, timeSec), -margin, viewport.width + margin),
+    clampNumber(
+      convertTimeToX(viewport, timeSec),
+      -LOOP_HANDLE_WIDTH,
+      viewport.width + LOOP_HANDLE_WIDTH,
+    ),
   );
-  const y = LOOP_CENTER_Y - LOOP_BAR_HEIGHT / 2;
-  const bar = { x: left, y, width: right - left, height: LOOP_BAR_HEIGHT };
-  drawRoundedBox(canvas, bar, LOOP_BAR_HEIGHT / 2, setFill(paint, colors.accent));
+  const band = { x: left, y: LOOP_TOP, width: right - left, height: LOOP_HEIGHT };
+  canvas.drawRect(band, setFill(paint, colors.accent, 0.14));
+  const bar = { ...band, y: LOOP_TOP + LOOP_HEIGHT - LOOP_BAR_HEIGHT, height: LOOP_BAR_HEIGHT };
+  canvas.drawRect(bar, setFill(paint, colors.accent));
   for (const x of [left, right]) {
-    canvas.drawCircle(x, LOOP_CENTER_Y, LOOP_HANDLE_RADIUS, setFill(paint, colors.accent));
-    canvas.drawCircle(
-      x,
-      LOOP_CENTER_Y,
-      LOOP_HANDLE_RADIUS / 2.5,
-      setFill(paint, colors.background),
-    );
+    const handle = { ...band, x: x - LOOP_HANDLE_WIDTH / 2, width: LOOP_HANDLE_WIDTH };
+    drawRoundedBox(canvas, handle, LOOP_HANDLE_WIDTH / 2, paint);
   }
 }
 
@@ -54,7 +56,13 @@ export function drawRuler(canvas: SkCanvas, paint: SkPaint, frame: RulerFrame): 
     canvas.drawRect({ x: x - 0.5, y: MARK_TOP, width: 1, height: MARK_HEIGHT }, paint);
   }
   if (font) {
+    const handleXs = loop
+      ? [loop.startSec, loop.endSec].map(timeSec => convertTimeToX(viewport, timeSec))
+      : [];
     for (const { x, label } of marks) {
+      const labelEndX = x + LABEL_OFFSET + label.length * LABEL_CHARACTER_WIDTH;
+      const isUnderHandle = handleXs.some(handleX => handleX > x + 1 && handleX < labelEndX);
+      if (isUnderHandle) continue;
       // A label fades out before the trailing edge cuts it.
       const opacity = clampNumber((viewport.width - x) / LABEL_FADE_WIDTH - 1, 0, 1);
       setFill(paint, colors.textSecondary, opacity);
