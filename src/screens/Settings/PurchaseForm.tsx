@@ -113,6 +113,7 @@ const Link = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 4px;
+  padding: 6px 0;
   min-height: ${MIN_TOUCH_SIZE}px;
 `;
 
