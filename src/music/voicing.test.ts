@@ -31,6 +31,7 @@ test.each([
   ['firstInversion', 'C4 E4 G4', 'C4 E3 G4'],
   ['secondInversion', 'C4 E4 G4', 'C4 E4 G3'],
   ['open', 'C4 E4 G4', 'C4 E5 G4'],
+  ['open', 'C3 G3 C4 E4', 'C3 G3 C5 E4'],
   ['open', 'C3 G3 E4', 'C3 G3 E4'],
 ] as const)('the %s voicing of %s is %s', (voicing, pitches, expected) => {
   expect(revoice(pitches, 'C', 'C', voicing)).toEqual(parsePitches(expected));

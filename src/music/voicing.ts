@@ -110,12 +110,11 @@ function listInversions(pitches: readonly number[], bassTone: number): number[][
   return getPitchClass(lowest) === bassTone ? [[...pitches]] : inversions;
 }
 
-/** An open voicing spans more than an octave, with at least a fifth above its bass. */
-function listOpenVoicings(pitches: readonly number[]): number[][] {
-  const [lowest, second] = [...new Set(pitches)].sort((left, right) => left - right);
-  const isOpen = second - lowest >= PERFECT_FIFTH && Math.max(...pitches) - lowest > 12;
-  if (isOpen || second === undefined) return [[...pitches]];
-  return [replacePitch(pitches, second, second + 12), replacePitch(pitches, lowest, lowest - 12)];
+/** In an open voicing the top three voices span more than an octave, so the middle one goes up. */
+function spreadVoices(pitches: readonly number[]): number[] {
+  const [top, middle, lower] = [...new Set(pitches)].sort((left, right) => right - left);
+  const isClose = lower !== undefined && top - lower <= 12;
+  return isClose ? replacePitch(pitches, middle, middle + 12) : [...pitches];
 }
 
 /**
@@ -133,13 +132,12 @@ export function revoicePitches(
   before.sort((left, right) => left - right);
 
   let after = areChordsEqual(from, to) ? before : changeChord(before, from, to);
-  if (voicing !== 'nearest') {
+  if (voicing === 'open') {
+    after = spreadVoices(after);
+  } else if (voicing !== 'nearest') {
     const keptTones = new Map(after.map(pitch => [getPitchClass(pitch), MISSING_TONE_COST]));
-    const candidates =
-      voicing === 'open'
-        ? listOpenVoicings(after)
-        : listInversions(after, getChordTones(to)[BASS_TONE_INDICES[voicing]]);
-    after = findMinimum(candidates, candidate => getVoicingCost(before, candidate, keptTones));
+    const inversions = listInversions(after, getChordTones(to)[BASS_TONE_INDICES[voicing]]);
+    after = findMinimum(inversions, inversion => getVoicingCost(before, inversion, keptTones));
   }
   const moves = before.map((pitch, index): [number, number] => [pitch, after[index]]);
   return new Map(moves.filter(([pitch, newPitch]) => pitch !== newPitch));

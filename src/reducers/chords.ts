@@ -5,7 +5,7 @@ import { getMusicalContext, type Clip, type Project } from '../model/project';
 import { getClip } from '../model/projectQueries';
 import { overlaySegments, subtractRanges } from '../music/chordLane';
 import { findChordWithTones, getChordTones } from '../music/chords';
-import { getNoteIds, placeClipNotes } from '../music/noteRanges';
+import { getNoteIds, listClipNotes, placeClipNotes } from '../music/noteRanges';
 import { getNotePitch, isSoundingPitch } from '../music/pitch';
 import { mapPitchToKey, revoicePitches, type Voicing } from '../music/voicing';
 import { setContextOverrides } from './musicalContext';
@@ -64,8 +64,7 @@ export function fitNotesToKey(
   to: Key,
   referenceHz: number,
 ): Note[] {
-  const clipNotes = placeClipNotes(notes, clip).map(placed => placed.note);
-  const pitchedNotes = clipNotes.filter(note => !note.isUnpitched);
+  const pitchedNotes = listClipNotes(notes, clip).filter(note => !note.isUnpitched);
   return shiftPitches(notes, pitchedNotes, referenceHz, pitch => mapPitchToKey(pitch, from, to));
 }
 
