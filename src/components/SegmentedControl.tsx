@@ -19,6 +19,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** From this count, the labels need the padding's room on a narrow phone. */
+const DENSE_SEGMENT_COUNT = 5;
 const SEGMENT_HIT_SLOP = { top: 6, bottom: 6 };
 
 export function SegmentedControl<Value extends string | number | boolean>({
@@ -42,6 +44,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
             hitSlop={SEGMENT_HIT_SLOP}
             onPress={() => onChange(segment.value)}
             $isSelected={isSelected}
+            $isDense={segments.length >= DENSE_SEGMENT_COUNT}
           >
             {segment.icon && <Icon name={segment.icon} size={16} color={color} />}
             <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
@@ -61,7 +64,7 @@ const Track = styled.View`
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;
 
-const SegmentButton = styled(Touchable)<{ $isSelected: boolean }>`
+const SegmentButton = styled(Touchable)<{ $isSelected: boolean; $isDense: boolean }>`
   flex: 1 1 auto;
   flex-direction: row;
   align-items: center;
@@ -69,7 +72,7 @@ const SegmentButton = styled(Touchable)<{ $isSelected: boolean }>`
   gap: 6px;
   min-width: 44px;
   min-height: 32px;
-  padding: 0 8px;
+  padding: 0 ${({ $isDense }) => ($isDense ? 2 : 8)}px;
   border-radius: ${RADII.field - 3}px;
   background-color: ${({ theme, $isSelected }) =>
     $isSelected ? theme.colors.accent : 'transparent'};

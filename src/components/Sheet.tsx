@@ -11,6 +11,7 @@ import { useLayout } from '../theme/useLayout';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { useBottomPadding } from './Screen';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -91,9 +92,7 @@ export function SheetPanel({
             </Row>
           </HeaderArea>
         </GestureDetector>
-        <Body keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-          <BodyContent $gap={10}>{children}</BodyContent>
-        </Body>
+        <SheetBody>{children}</SheetBody>
         {footer && <Footer $gap={8}>{footer}</Footer>}
       </Surface>
     </Animated.View>
@@ -127,15 +126,6 @@ const Grabber = styled.View`
   margin: 0 12px 2px 0;
   border-radius: 2px;
   background-color: ${({ theme }) => theme.colors.border};
-`;
-
-const Body = styled.ScrollView`
-  flex-grow: 1;
-  flex-shrink: 1;
-`;
-
-const BodyContent = styled(Column)`
-  padding: 4px ${SCREEN_MARGIN}px;
 `;
 
 const Footer = styled(Column)`

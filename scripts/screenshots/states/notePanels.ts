@@ -3,8 +3,16 @@ import type { ScreenState, StateContext } from '../ScreenState';
 import { openEditor } from './editor';
 import { openNoteEditor } from './notes';
 
-function getChordLabel({ t }: StateContext, root: string, quality: 'major' | 'minor'): string {
-  return t('notes:chordLabel', { name: t(`music:chordNames.${quality}`, { root }) });
+/** Touches the chord's start. A locator's tap would scroll the lane away from the canvas. */
+async function tapChord(
+  { page, t, touch }: StateContext,
+  root: string,
+  quality: 'major' | 'minor',
+) {
+  const label = t('notes:chordLabel', { name: t(`music:chordNames.${quality}`, { root }) });
+  const box = await page.getByLabel(label).first().boundingBox();
+  if (!box) throw new Error(`The chord with the label "${label}" is not visible`);
+  await touch.tap({ x: box.x + 12, y: box.y + 12 });
 }
 
 async function openTool(context: StateContext, tool: 'tune' | 'timing' | 'harmony') {
@@ -25,7 +33,7 @@ async function chooseTwoVoices(context: StateContext): Promise<void> {
 
 async function openRevoice(context: StateContext): Promise<void> {
   await openNoteEditor(context, 'Piano');
-  await context.tapControl(getChordLabel(context, 'F', 'major'));
+  await tapChord(context, 'F', 'major');
 }
 
 const demoStates: ScreenState[] = [
@@ -89,7 +97,7 @@ const demoStates: ScreenState[] = [
     name: 'panel-chord-name',
     async reachState(context) {
       await openNoteEditor(context);
-      await context.tapControl(getChordLabel(context, 'A', 'minor'));
+      await tapChord(context, 'A', 'minor');
       await context.tapControl(context.t('music:chordNames.minor7', { root: 'A' }));
     },
   },
