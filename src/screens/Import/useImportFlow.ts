@@ -59,7 +59,7 @@ export function useImportFlow({ navigation, route }: ScreenProps<'Import'>) {
     const hasAudio = Object.keys(project?.assets ?? {}).length > 0;
     const asset = await startJob(async options => {
       const incomingFile = await getFile();
-      setFile(incomingFile);
+      if (!options.signal.aborted) setFile(incomingFile);
       const sampleRate = hasAudio ? project?.sampleRate : undefined;
       return incomingFile && importFile(services, incomingFile, { ...options, sampleRate });
     });
