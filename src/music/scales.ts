@@ -50,6 +50,8 @@ export function isInScale(pitch: number, key: Key): boolean {
 }
 
 export function findNearestScalePitch(pitch: number, key: Key): number {
+  // Every note of a long piano clip is judged against this scale after each edit.
+  if (key.scale === 'chromatic') return Math.round(pitch);
   return findNearestPitch(pitch, key.tonic, SCALE_INTERVALS[key.scale]);
 }
 

@@ -1,16 +1,13 @@
-import path from 'node:path';
 import { convertBeatToSec, MELODY } from '../../scripts/demo/score';
 import { createAnalysis } from '../../src/model/analysis';
 import type { Project } from '../../src/model/project';
 import { getPitchClass } from '../../src/music/pitch';
-import { createMix } from '../../src/services/engine/createMix';
-import type { Services } from '../../src/services/interfaces/Services';
 import { readSamples, SAMPLE_RATE } from '../support/audioFiles';
 import { moveSlider, pressControl } from '../support/launchApp';
 import { measureToneDb, measureToneMidi, sliceSamples } from '../support/measurements';
 import { parsePitch } from '../support/music';
 import { launchNoteEditor } from '../support/noteEditor';
-import { createTemporaryDirectory } from '../support/temporaryDirectory';
+import { renderWav } from '../support/renderWav';
 
 /** Two notes of the first phrase that are sung in tune and have no vibrato, and a later one. */
 const [, C4_NOTE, D4_NOTE] = MELODY;
@@ -18,18 +15,6 @@ const LATER_NOTE = MELODY[MELODY.length - 4];
 
 function mutePiano(draft: Project) {
   draft.tracks[1].mute = true;
-}
-
-async function exportWav({ engine, files }: Services, project: Project): Promise<string> {
-  const outputPath = path.join(createTemporaryDirectory(), `${project.id}.wav`);
-  const options = { outputPath, format: 'wav', sampleRate: SAMPLE_RATE, bitrateKbps: 0 } as const;
-  await engine.renderProject(
-    'export',
-    createMix(project, files.documentDirectory),
-    options,
-    () => {},
-  );
-  return outputPath;
 }
 
 /** Returns the steady part of a sung note. */
@@ -52,7 +37,7 @@ test('check 5: a +4 harmony of the selected notes sounds 400 cents above the ori
   await pressControl('Add 1 voice');
 
   const project = await app.readSavedProject();
-  const mix = readSamples(await exportWav(app.services, project));
+  const mix = readSamples(await renderWav(app.services, project));
 
   expect(project.tracks.map(track => track.name)).toEqual(['Lead vocal', 'Harmony · +4', 'Piano']);
   const vowel = sliceVowel(mix, D4_NOTE);
@@ -73,7 +58,7 @@ test('two in-key voices sing notes of A minor on both sides of the lead', async 
   await moveSlider('Stereo width', 0);
   await pressControl('Add 2 voices');
 
-  const mix = readSamples(await exportWav(app.services, await app.readSavedProject()));
+  const mix = readSamples(await renderWav(app.services, await app.readSavedProject()));
 
   for (const [note, names] of [
     [C4_NOTE, ['G3', 'C4', 'E4']],
@@ -93,7 +78,7 @@ test('after F major is changed to F minor, an analysis of the export finds A♭ 
   await pressControl('F minor');
   await pressControl('Change to F minor');
 
-  const exportPath = await exportWav(app.services, await app.readSavedProject());
+  const exportPath = await renderWav(app.services, await app.readSavedProject());
   const filters = { interferenceFilterEnabled: false, humFilterEnabled: false };
   const input = { path: exportPath, sampleRate: SAMPLE_RATE, ...filters };
   const { notes } = createAnalysis(

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from './audioFiles';
+import { SAMPLE_RATE } from './ffmpeg';
 
 export function sliceSamples(samples: Float32Array, startSec: number, endSec: number) {
   return samples.subarray(Math.round(startSec * SAMPLE_RATE), Math.round(endSec * SAMPLE_RATE));

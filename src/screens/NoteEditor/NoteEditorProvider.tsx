@@ -16,6 +16,7 @@ import {
   type NoteEditor,
 } from './NoteEditorContext';
 import type { EditedClip } from './useEditedClip';
+import { canSwitchMode } from './useModeSwitch';
 import { useSelection } from './useSelection';
 
 const INITIAL_UI_STATE: EditorUiState = {
@@ -34,14 +35,13 @@ const INSETS = { plain: 10, controls: 48, notice: 68 };
 function useBanner({ track, analysis, polyphonic }: EditedClip, ui: EditorUiState): Banner | null {
   const hasSeenNoteHint = useSetting('hasSeenNoteHint');
   const { isShort } = useLayout();
-  const canSwitchMode = track.kind !== 'harmony';
-  const soundsPolyphonic = canSwitchMode && !polyphonic && analysis.isLikelyPolyphonic;
+  const soundsPolyphonic = canSwitchMode(track) && !polyphonic && analysis.isLikelyPolyphonic;
   if (ui.panel) return null;
   if (ui.isAddingNote) return 'addNote';
   if (soundsPolyphonic && !ui.isSuggestionDismissed) return 'suggestChords';
   if (!hasSeenNoteHint) return 'hint';
   // A short canvas has no room for the switch, which the menu also offers.
-  return canSwitchMode && !isShort ? 'modeSwitch' : null;
+  return canSwitchMode(track) && !isShort ? 'modeSwitch' : null;
 }
 
 function useAudition({ clip, analysis }: EditedClip): Audition {

@@ -15,7 +15,7 @@ import { useOpenProject } from '../../contexts/ProjectContext';
 import { useKeepAwake } from '../../contexts/useKeepAwake';
 import type { ClipLocation } from '../../model/projectQueries';
 import { useLayout } from '../../theme/useLayout';
-import { toggleClipMode } from './useModeSwitch';
+import { canSwitchMode, toggleClipMode } from './useModeSwitch';
 
 function StatusScreen({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
@@ -87,12 +87,12 @@ export function NoNotesScreen({ track, clip }: ClipLocation) {
   const { session } = useOpenProject();
   const { polyphonic, notes } = clip.noteMap;
   // Stored notes are edits outside the clip's trim, which a switch would discard unseen.
-  const canSwitchMode = track.kind !== 'harmony' && !notes?.length;
+  const offersOtherMode = canSwitchMode(track) && !notes?.length;
   return (
     <StatusScreen title={track.name}>
       <StatusMessage icon="music-note-off" title={t('empty.title')} message={t('empty.message')}>
         <Button variant="filled" label={t('backToTimeline')} onPress={navigation.goBack} />
-        {canSwitchMode && (
+        {offersOtherMode && (
           <Button
             label={t(polyphonic ? 'mode.useVoice' : 'mode.useChords')}
             onPress={() => toggleClipMode(session, clip)}

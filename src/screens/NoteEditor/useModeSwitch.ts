@@ -1,8 +1,13 @@
 import { useOpenProject } from '../../contexts/ProjectContext';
+import type { Clip, Track } from '../../model/project';
 import { hasNoteWork, setClipPolyphonic } from '../../reducers/noteReset';
 import type { ProjectSession } from '../../services/project/ProjectSession';
-import type { Clip } from '../../model/project';
 import { useNoteEditor } from './NoteEditorContext';
+
+/** A harmony voice exists only as note edits, which a switch would discard. */
+export function canSwitchMode(track: Track): boolean {
+  return track.kind !== 'harmony';
+}
 
 export function toggleClipMode(session: ProjectSession, { id, noteMap }: Clip): void {
   session.applyEdit('clip.mode', draft => setClipPolyphonic(draft, id, !noteMap.polyphonic));

@@ -2,7 +2,7 @@ import { useOpenProject } from '../../contexts/ProjectContext';
 import { useMusicalContext } from '../../contexts/useMusicalContext';
 import { createId } from '../../model/id';
 import { clampNumber } from '../../model/limits';
-import type { Note } from '../../model/note';
+import { isNoteEdited, type Note } from '../../model/note';
 import { convertProjectToAssetSec } from '../../model/projectQueries';
 import { getBeatSec } from '../../music/grid';
 import { getReferenceSemitones } from '../../music/pitch';
@@ -87,6 +87,7 @@ export function useNoteCommands() {
   return {
     areAllMuted,
     areAllUnpitched,
+    canReset: selectedBoxes.some(box => isNoteEdited(box.note)),
     canSplit: selectedBoxes.length === 1 && canSplitNote(selectedBoxes[0].note),
     canMerge: selectedBoxes.length > 1 && canMergeNotes(notes, selectedNoteIds, polyphonic),
     splitSelection,

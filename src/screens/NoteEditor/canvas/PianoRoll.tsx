@@ -1,6 +1,7 @@
 import { useSharedValue } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import type { LaneChord } from '../../../music/chordLane';
+import { useLayout } from '../../../theme/useLayout';
 import { CanvasBanner } from '../controls/CanvasBanner';
 import { CanvasControls } from '../controls/CanvasControls';
 import { useNoteEditor } from '../NoteEditorContext';
@@ -24,6 +25,9 @@ export function PianoRoll() {
   const sceneWindow = useSceneWindow(view);
   const scrubSec = useSharedValue<number | null>(null);
   useAutoFraming(drawnClips);
+  // On a short screen, any banner is a notice, which needs the overview's height.
+  const { isShort } = useLayout();
+  const showsOverview = !panel && !(isShort && editor.banner);
 
   function openChord(segment: LaneChord) {
     const isOwnChord = polyphonic && segment.clipId === clip.id;
@@ -32,7 +36,7 @@ export function PianoRoll() {
 
   return (
     <Fill>
-      {!panel && <Overview range={backdrop.clipRange} />}
+      {showsOverview && <Overview range={backdrop.clipRange} />}
       <TimeArea>
         <Ruler backdrop={backdrop} scrubSec={scrubSec} />
         <LaneArea $hasChords={chords.length > 0}>

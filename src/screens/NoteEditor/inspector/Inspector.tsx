@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Chip, ChipScroller } from '../../../components/Chip';
 import { Column, Row } from '../../../components/layout';
-import { isNoteEdited } from '../../../model/note';
 import { useLayout } from '../../../theme/useLayout';
 import { useNoteEditor } from '../NoteEditorContext';
 import { useNoteCommands } from '../useNoteCommands';
@@ -19,7 +18,7 @@ export function Inspector() {
   const { t } = useTranslation('notes');
   const { isLandscape } = useLayout();
   const { polyphonic, selectedBoxes } = useNoteEditor();
-  const { areAllMuted, toggleMute, resetSelection } = useNoteCommands();
+  const { areAllMuted, canReset, toggleMute, resetSelection } = useNoteCommands();
   const [chosenName, setChosenName] = useState<ParameterName>('pitch');
   const names = listParameterNames(polyphonic);
   const activeName = names.includes(chosenName) ? chosenName : 'pitch';
@@ -28,7 +27,7 @@ export function Inspector() {
   return (
     <Column>
       <SummaryRow />
-      <Controls>
+      <Controls $isReversed={isLandscape && selectedBoxes.length > 0}>
         {selectedBoxes.length === 0 ? (
           <NextSteps />
         ) : (
@@ -52,7 +51,7 @@ export function Inspector() {
               <Chip
                 icon="restore"
                 label={t('reset')}
-                disabled={!selectedBoxes.some(box => isNoteEdited(box.note))}
+                disabled={!canReset}
                 onPress={resetSelection}
               />
             </Chips>
@@ -64,12 +63,14 @@ export function Inspector() {
   );
 }
 
-const Controls = styled(Column)`
+/** At the side, the slider comes first, because the wrapped chips can push it out of view. */
+const Controls = styled(Column)<{ $isReversed: boolean }>`
+  flex-direction: ${({ $isReversed }) => ($isReversed ? 'column-reverse' : 'column')};
   min-height: ${CONTROLS_HEIGHT}px;
 `;
 
 const WrappingChips = styled(Row)`
   flex-wrap: wrap;
   gap: 10px 6px;
-  padding: 5px 0 12px;
+  padding: 12px 0 5px;
 `;

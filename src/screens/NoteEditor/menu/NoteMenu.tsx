@@ -71,10 +71,8 @@ const Cell = styled.View`
 const Tile = styled(Touchable)`
   flex-grow: 1;
   align-items: center;
-  justify-content: center;
   gap: 3px;
-  min-height: 62px;
-  padding: 6px 2px;
+  padding: 10px 2px;
   border-radius: ${RADII.field}px;
   background-color: ${({ theme }) => theme.colors.surfaceRaised};
 `;

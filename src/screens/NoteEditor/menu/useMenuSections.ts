@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/Icon';
 import type { MenuItem } from '../../../components/MenuSheet';
 import { useCommittedProject } from '../../../contexts/ProjectContext';
-import { isNoteEdited } from '../../../model/note';
 import { listClips } from '../../../model/projectQueries';
 import { getNoteIds } from '../../../music/noteRanges';
 import { findPhraseAt } from '../../../music/phrases';
@@ -11,7 +10,7 @@ import { fitPhrase, zoomAroundCentre } from '../canvas/framing';
 import type { Viewport } from '../canvas/viewport';
 import { useFocusSec } from '../useFocusSec';
 import { useNoteEditor } from '../NoteEditorContext';
-import { useModeSwitch } from '../useModeSwitch';
+import { canSwitchMode, useModeSwitch } from '../useModeSwitch';
 import { useNoteCommands } from '../useNoteCommands';
 
 const ZOOM_STEP = 1.6;
@@ -57,9 +56,29 @@ function useNoteItems(): MenuItem[] {
   const { t } = useTranslation('notes');
   const { polyphonic, selectedBoxes, updateUi } = useNoteEditor();
   const commands = useNoteCommands();
-  const { areAllMuted, areAllUnpitched, correctOctave } = commands;
+  const { areAllMuted } = commands;
+  const items = [
+    createItem(
+      areAllMuted ? 'volume-high' : 'volume-off',
+      t(areAllMuted ? 'unmute' : 'mute'),
+      commands.toggleMute,
+      selectedBoxes.length > 0,
+    ),
+    createItem('restore', t('reset'), commands.resetSelection, commands.canReset),
+    createItem('content-cut', t('tools.split'), commands.splitSelection, commands.canSplit),
+    createItem('set-merge', t('tools.merge'), commands.requestMerge, commands.canMerge),
+  ];
+  if (!polyphonic) return items;
+  const openHarmony = () => updateUi({ panel: { name: 'harmony' } });
+  return [...items, createItem('account-multiple-outline', t('tools.harmony'), openHarmony)];
+}
+
+function useRepairItems(): MenuItem[] {
+  const { t } = useTranslation('notes');
+  const { track, polyphonic, selectedBoxes, updateUi } = useNoteEditor();
+  const { areAllUnpitched, correctOctave, toggleUnpitched, removeSelection } = useNoteCommands();
+  const switchMode = useModeSwitch();
   const hasSelection = selectedBoxes.length > 0;
-  const hasEdits = selectedBoxes.some(box => isNoteEdited(box.note));
   const voiceItems = [
     createItem('chevron-double-up', t('repair.octaveUp'), () => correctOctave(1), hasSelection),
     createItem(
@@ -71,29 +90,17 @@ function useNoteItems(): MenuItem[] {
     createItem(
       areAllUnpitched ? 'music-note' : 'music-note-off',
       t(areAllUnpitched ? 'repair.isNote' : 'repair.notNote'),
-      commands.toggleUnpitched,
+      toggleUnpitched,
       hasSelection,
     ),
+    createItem('piano', t('mode.chordsMode'), switchMode, canSwitchMode(track)),
   ];
   const chordItems = [
     createItem('music-note-plus', t('repair.add'), () => updateUi({ isAddingNote: true })),
-    createItem('music-note-minus', t('repair.remove'), commands.removeSelection, hasSelection),
-    createItem('account-multiple-outline', t('tools.harmony'), () =>
-      updateUi({ panel: { name: 'harmony' } }),
-    ),
+    createItem('music-note-minus', t('repair.remove'), removeSelection, hasSelection),
+    createItem('microphone-outline', t('mode.voiceMode'), switchMode, canSwitchMode(track)),
   ];
-  return [
-    createItem(
-      areAllMuted ? 'volume-high' : 'volume-off',
-      t(areAllMuted ? 'unmute' : 'mute'),
-      commands.toggleMute,
-      hasSelection,
-    ),
-    createItem('restore', t('reset'), commands.resetSelection, hasEdits),
-    createItem('content-cut', t('tools.split'), commands.splitSelection, commands.canSplit),
-    createItem('set-merge', t('tools.merge'), commands.requestMerge, commands.canMerge),
-    ...(polyphonic ? chordItems : voiceItems),
-  ];
+  return polyphonic ? chordItems : voiceItems;
 }
 
 function useViewItems(): MenuItem[] {
@@ -119,16 +126,10 @@ function useViewItems(): MenuItem[] {
 
 export function useMenuSections(): { title: string; items: MenuItem[] }[] {
   const { t } = useTranslation('notes');
-  const { track, polyphonic } = useNoteEditor();
-  const modeItem = createItem(
-    polyphonic ? 'microphone-outline' : 'piano',
-    t(polyphonic ? 'mode.voiceMode' : 'mode.chordsMode'),
-    useModeSwitch(),
-  );
-  const noteItems = useNoteItems();
   return [
     { title: t('menu.select'), items: useSelectItems() },
-    { title: t('notes'), items: track.kind === 'harmony' ? noteItems : [...noteItems, modeItem] },
+    { title: t('notes'), items: useNoteItems() },
+    { title: t('menu.repair'), items: useRepairItems() },
     { title: t('menu.view'), items: useViewItems() },
   ];
 }
