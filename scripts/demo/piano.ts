@@ -12,7 +12,7 @@ import {
 
 /** The triad repeats on every beat, with the accents of 4/4. */
 const BEAT_VELOCITIES = [0.85, 0.55, 0.68, 0.55];
-const BASS_VELOCITY = 0.95;
+const BASS_VELOCITY = 0.6;
 const VELOCITY_VARIATION = 0.04;
 const LAST_CHORD_BEATS = 5.8;
 /** A key rises this long before it or the next chord is struck. */
