@@ -70,6 +70,10 @@ module.exports = {
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     'no-void': 'off',
+    '@typescript-eslint/no-unused-vars': [
+      'error',
+      { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+    ],
   },
   overrides: [
     restrictImports(['src/**'], [TOOLING_PATTERN, PLATFORM_PATTERN]),

@@ -19,7 +19,7 @@ const MIN_BAR_HEIGHT = 2;
 const MIN_FULL_SCALE = 0.02;
 
 /** A thumbnail of up to about 100 bars. Plain views cost less in a list than a canvas per row. */
-export const Waveform = memo(function Waveform({
+export const Waveform = memo(function WaveformBars({
   peaks,
   height,
   color = 'accent',
