@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { useMusicalContext } from '../../contexts/useMusicalContext';
 import { useMusicNames } from '../../contexts/useMusicNames';
 import { useFormatters } from '../../i18n/formatters';
+import { useLayout } from '../../theme/useLayout';
 import { useNoteEditor } from './NoteEditorContext';
 
 export function NoteEditorHeader() {
@@ -13,7 +14,10 @@ export function NoteEditorHeader() {
   const { bpm } = useMusicalContext();
   const { formatKey } = useMusicNames();
   const { formatBpm } = useFormatters();
-  const subtitleParts = [formatKey(), formatBpm(bpm), ...(polyphonic ? [t('mode.chords')] : [])];
+  const { isNarrow } = useLayout();
+  // A narrow header has room for two parts, and the mode matters more than the tempo.
+  const tempoParts = isNarrow && polyphonic ? [] : [formatBpm(bpm)];
+  const subtitleParts = [formatKey(), ...tempoParts, ...(polyphonic ? [t('mode.chords')] : [])];
   return (
     <Header
       title={track.name}

@@ -64,7 +64,7 @@ export function NoteEditorProvider({
   edited,
   children,
 }: PropsWithChildren<{ edited: EditedClip }>) {
-  const { clip, boxes } = edited;
+  const { clip, polyphonic, boxes } = edited;
   const { session } = useOpenProject();
   const { settings } = useAppRuntime();
   const [ui, setUi] = useState(INITIAL_UI_STATE);
@@ -72,6 +72,8 @@ export function NoteEditorProvider({
     (changes: Partial<EditorUiState>) => setUi(previous => ({ ...previous, ...changes })),
     [],
   );
+  // An undo can change the mode under a panel or a tool that belongs to the other one.
+  useEffect(() => updateUi({ panel: null, isAddingNote: false }), [clip.id, polyphonic, updateUi]);
   const selection = useSelection(edited);
   const audition = useAudition(edited);
   const chords = useChordLane(clip.id);

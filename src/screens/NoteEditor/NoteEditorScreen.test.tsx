@@ -294,6 +294,19 @@ describe('Chords mode', () => {
     await expect(auditionNote.mock.results[0].value).resolves.toBeUndefined();
   });
 
+  test('undoing the switch to Chords ends the adding of a note', async () => {
+    await launchTake();
+    await pressControl('Chords', 'radio');
+    await screen.findByRole('button', { name: 'Re-voice' });
+    await chooseMenuItem('Add note');
+    expect(screen.getByText('Tap where the missed note sounds.')).toBeOnTheScreen();
+
+    await pressControl('Undo');
+
+    await screen.findByRole('button', { name: 'Harmony' });
+    expect(screen.queryByText('Tap where the missed note sounds.')).toBeNull();
+  });
+
   test('Add note marks a note at the next tap, and Remove note takes it away', async () => {
     const app = await launchNoteEditor('Piano');
 

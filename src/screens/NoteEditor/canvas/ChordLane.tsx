@@ -4,10 +4,11 @@ import styled from 'styled-components/native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMusicNames } from '../../../contexts/useMusicNames';
+import { clampNumber } from '../../../model/limits';
 import type { LaneChord } from '../../../music/chordLane';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { useNoteEditor } from '../NoteEditorContext';
-import { GUTTER_WIDTH } from './viewport';
+import { convertSecToX, GUTTER_WIDTH } from './viewport';
 
 export const CHORD_LANE_HEIGHT = 28;
 const CHORD_HEIGHT = 24;
@@ -31,14 +32,12 @@ function ChordButton({ segment, isActive, onPress }: ChordButtonProps) {
   const { startSec, endSec, chord, previewChord } = segment;
   const isHighlighted = isActive || previewChord !== undefined;
 
-  // A chord that has partly scrolled out starts at the gutter, so that its name stays readable.
+  // Only the visible part of a chord is laid out, so that its name stays readable as it scrolls.
   const positionStyle = useAnimatedStyle(() => {
     const current = viewport.get();
-    const visibleStartSec = Math.max(startSec, current.startSec);
-    return {
-      width: Math.max((endSec - visibleStartSec) * current.pointsPerSec - CHORD_GAP, 0),
-      transform: [{ translateX: (visibleStartSec - current.startSec) * current.pointsPerSec }],
-    };
+    const left = clampNumber(convertSecToX(current, startSec), GUTTER_WIDTH, current.width);
+    const right = clampNumber(convertSecToX(current, endSec) - CHORD_GAP, left, current.width);
+    return { width: right - left, transform: [{ translateX: left }] };
   });
 
   return (
@@ -91,9 +90,8 @@ const Lane = styled.View`
   position: absolute;
   top: 0;
   right: 0;
-  left: ${GUTTER_WIDTH}px;
+  left: 0;
   height: ${MIN_TOUCH_SIZE}px;
-  overflow: hidden;
 `;
 
 const Target = styled(Touchable)`

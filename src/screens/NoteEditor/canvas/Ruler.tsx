@@ -7,7 +7,9 @@ import styled from 'styled-components/native';
 import { setFill } from '../../../components/canvasPaints';
 import { useCanvasFont } from '../../../components/useCanvasFont';
 import { WorkletCanvas } from '../../../components/WorkletCanvas';
+import { usePlaybackState } from '../../../contexts/playbackHooks';
 import { useOpenProject } from '../../../contexts/ProjectContext';
+import { formatPosition } from '../../../i18n/formatters';
 import { clampNumber } from '../../../model/limits';
 import { getBarSec, getBeatSec } from '../../../music/grid';
 import { useNoteEditor } from '../NoteEditorContext';
@@ -66,6 +68,9 @@ export function Ruler({ backdrop, scrubSec }: RulerProps) {
   const { playback } = useOpenProject();
   const { viewport } = useNoteEditor().view;
   const font = useCanvasFont();
+  const positionText = usePlaybackState(({ isPlaying, positionSec }) =>
+    isPlaying ? undefined : formatPosition(positionSec),
+  );
 
   function finishScrub(timeSec: number) {
     playback.seek(timeSec);
@@ -102,7 +107,11 @@ export function Ruler({ backdrop, scrubSec }: RulerProps) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <Surface collapsable={false} {...getAdjustableProps(t('playhead'), seekByBeat)}>
+      <Surface
+        collapsable={false}
+        {...getAdjustableProps(t('playhead'), seekByBeat)}
+        aria-valuetext={positionText}
+      >
         <WorkletCanvas frame={frame} drawFrame={drawRuler} />
       </Surface>
     </GestureDetector>

@@ -65,7 +65,7 @@ export function getBoundingRegion(boxes: readonly Box[]): Region {
 }
 
 /** Returns the distance in points from `point` to the centre line of `box`. */
-export function measureBoxDistance(viewport: Viewport, box: Box, point: Point): number {
+function measureBoxDistance(viewport: Viewport, box: Box, point: Point): number {
   'worklet';
   const left = convertSecToX(viewport, box.startSec);
   const right = convertSecToX(viewport, box.endSec);

@@ -13,8 +13,9 @@ export function useAutoFraming({ openClip, otherClips }: DrawnClips): void {
   const { moveView } = editor.view;
   const focusRange = editor.panel?.segment;
   const isFitted = useRef(false);
-  const listDrawnBoxes = () =>
-    openClip.boxes.concat(...otherClips.filter(other => other.isPreview).map(other => other.boxes));
+  // Harmony voices share the open clip's analysis, and are framed together with it.
+  const voices = otherClips.filter(other => other.analysis === openClip.analysis);
+  const listDrawnBoxes = () => openClip.boxes.concat(...voices.map(voice => voice.boxes));
   const hasVisibleBox = (viewport: Viewport, candidates: typeof boxes) =>
     listInRange(candidates, getVisibleRange(viewport)).length > 0;
 

@@ -6,7 +6,7 @@ export const GUTTER_WIDTH = 40;
 
 /** The minimum bounds the number of notes on screen, and with it the cost of a frame. */
 export const POINTS_PER_SEC_RANGE: NumberRange = { min: 20, max: 900 };
-export const ROW_HEIGHT_RANGE: NumberRange = { min: 5, max: 72 };
+const ROW_HEIGHT_RANGE: NumberRange = { min: 5, max: 72 };
 
 /** A fitted view keeps short notes wide enough to tap, and a single note from filling it. */
 const FITTED_POINTS_PER_SEC: NumberRange = { min: 64, max: 130 };

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Chip, ChipScroller } from '../../../components/Chip';
 import { Column, Row } from '../../../components/layout';
+import { MAX_CONTENT_WIDTH } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useNoteEditor } from '../NoteEditorContext';
 import { useNoteCommands } from '../useNoteCommands';
@@ -12,22 +14,24 @@ import { listParameterNames, type ParameterName } from './parameters';
 import { SummaryRow } from './SummaryRow';
 
 /** The same in every state, so that selecting a note does not resize the canvas under the finger. */
-const CONTROLS_HEIGHT = 88;
+const CONTROLS_HEIGHT = { scrolling: 88, wrapping: 140 };
 
 export function Inspector() {
   const { t } = useTranslation('notes');
   const { isLandscape } = useLayout();
   const { polyphonic, selectedBoxes } = useNoteEditor();
-  const { areAllMuted, canReset, toggleMute, resetSelection } = useNoteCommands();
+  const { areAllMuted, areAllUnpitched, canReset, toggleMute, resetSelection } = useNoteCommands();
   const [chosenName, setChosenName] = useState<ParameterName>('pitch');
-  const names = listParameterNames(polyphonic);
-  const activeName = names.includes(chosenName) ? chosenName : 'pitch';
-  const Chips = isLandscape ? WrappingChips : ChipScroller;
+  const names = listParameterNames(polyphonic, areAllUnpitched);
+  const activeName = names.includes(chosenName) ? chosenName : names[0];
+  const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const wrapsChips = isLandscape || isWide;
+  const Chips = wrapsChips ? WrappingChips : ChipScroller;
 
   return (
     <Column>
       <SummaryRow />
-      <Controls $isReversed={isLandscape && selectedBoxes.length > 0}>
+      <Controls $wrapsChips={wrapsChips}>
         {selectedBoxes.length === 0 ? (
           <NextSteps />
         ) : (
@@ -63,14 +67,16 @@ export function Inspector() {
   );
 }
 
-/** At the side, the slider comes first, because the wrapped chips can push it out of view. */
-const Controls = styled(Column)<{ $isReversed: boolean }>`
-  flex-direction: ${({ $isReversed }) => ($isReversed ? 'column-reverse' : 'column')};
-  min-height: ${CONTROLS_HEIGHT}px;
+/** The slider goes above wrapped chips, which could otherwise push it out of view. */
+const Controls = styled(Column)<{ $wrapsChips: boolean }>`
+  flex-direction: ${({ $wrapsChips }) => ($wrapsChips ? 'column-reverse' : 'column')};
+  justify-content: flex-end;
+  min-height: ${({ $wrapsChips }) => CONTROLS_HEIGHT[$wrapsChips ? 'wrapping' : 'scrolling']}px;
 `;
 
 const WrappingChips = styled(Row)`
   flex-wrap: wrap;
-  gap: 10px 6px;
+  row-gap: 10px;
+  column-gap: 6px;
   padding: 12px 0 5px;
 `;

@@ -49,7 +49,7 @@ export function SummaryRow() {
   const { title, status, statusColor } = useSelectionSummary();
   const isOneNote = selectedBoxes.length === 1;
   return (
-    <Container $gap={8}>
+    <Container aria-live="polite" $gap={8}>
       <Title role="heading" variant={isOneNote ? 'largeTitle' : 'title'} numberOfLines={1}>
         {title}
       </Title>

@@ -41,7 +41,7 @@ test('a pitch change of several notes keeps the differences between their offset
 });
 
 test('Chords mode offers only what applies to an instrument note', () => {
-  expect(listParameterNames(true)).toEqual(['pitch', 'volume', 'timing', 'length']);
+  expect(listParameterNames(true, false)).toEqual(['pitch', 'volume', 'timing', 'length']);
 });
 
 test.each([

@@ -24,7 +24,6 @@ export interface Parameter {
   buttonStep: number;
   /** When set, the slider is a fine control that covers this much on each side of the value. */
   sliderSpan?: number;
-  isVoiceOnly: boolean;
   getValue: (box: NoteBox, clip: Clip) => number;
   /** Returns the clip's whole note list with `value` set. */
   setValue: (value: number, subject: ParameterSubject) => Note[];
@@ -62,7 +61,6 @@ function createFieldParameter(
     neutralValue: NEUTRAL_NOTE_EDITS[field],
     sliderStep,
     buttonStep,
-    isVoiceOnly: true,
     getValue: box => box.note[field],
     setValue: (value, { notes, selectedNoteIds }) =>
       applyNoteEdits(notes, selectedNoteIds, { [field]: value }),
@@ -79,12 +77,11 @@ export const PARAMETERS = {
   pitch: {
     ...createFieldParameter('pitchOffsetCents', 1, 100, formatCents),
     sliderSpan: 100,
-    isVoiceOnly: false,
     setValue: (value, { notes, selectedNoteIds, selectedBoxes }) =>
       transposeNotes(notes, selectedNoteIds, value - selectedBoxes[0].note.pitchOffsetCents),
   },
   vibrato: createFieldParameter('vibratoPct', 1, 10, formatPercent),
-  volume: { ...createFieldParameter('volumeDb', 0.5, 1, formatDecibels), isVoiceOnly: false },
+  volume: createFieldParameter('volumeDb', 0.5, 1, formatDecibels),
   sibilants: createFieldParameter('sibilantDb', 0.5, 1, formatDecibels),
   timing: {
     range: { min: -MAX_MOVE_MS, max: MAX_MOVE_MS },
@@ -92,7 +89,6 @@ export const PARAMETERS = {
     sliderStep: 2,
     buttonStep: 10,
     sliderSpan: 200,
-    isVoiceOnly: false,
     getValue: getMoveMs,
     setValue: (value, { clip, notes, selectedNoteIds, selectedBoxes }) =>
       moveNotes(notes, selectedNoteIds, (value - getMoveMs(selectedBoxes[0], clip)) / 1000, clip),
@@ -100,7 +96,6 @@ export const PARAMETERS = {
   },
   length: {
     ...createRatioScale(NOTE_EDIT_RANGES.lengthScale, 1),
-    isVoiceOnly: false,
     getValue: ({ note, startSec, endSec }) => Math.log2((endSec - startSec) / note.lengthSec),
     setValue: (value, { clip, notes, selectedNoteIds }) =>
       scaleNoteLengths(notes, selectedNoteIds, 2 ** value, clip),
@@ -110,7 +105,6 @@ export const PARAMETERS = {
   transition: {
     ...createRatioScale(NOTE_EDIT_RANGES.transitionSpeedPct, 100),
     buttonStep: 1 / 4,
-    isVoiceOnly: true,
     getValue: box => Math.log2(box.note.transitionSpeedPct / 100),
     setValue: (value, { notes, selectedNoteIds }) =>
       applyNoteEdits(notes, selectedNoteIds, { transitionSpeedPct: 100 * 2 ** value }),
@@ -119,9 +113,13 @@ export const PARAMETERS = {
 
 export type ParameterName = keyof typeof PARAMETERS;
 
-export function listParameterNames(polyphonic: boolean): ParameterName[] {
-  const names = Object.keys(PARAMETERS) as ParameterName[];
-  return names.filter(name => !polyphonic || !PARAMETERS[name].isVoiceOnly);
+const CHORD_NOTE_PARAMETERS: ParameterName[] = ['pitch', 'volume', 'timing', 'length'];
+const UNPITCHED_PARAMETERS: ParameterName[] = ['volume', 'sibilants', 'timing', 'length'];
+
+/** Returns the parameters that have an effect on the selected notes. */
+export function listParameterNames(polyphonic: boolean, isUnpitched: boolean): ParameterName[] {
+  if (polyphonic) return CHORD_NOTE_PARAMETERS;
+  return isUnpitched ? UNPITCHED_PARAMETERS : (Object.keys(PARAMETERS) as ParameterName[]);
 }
 
 /** Returns whether two values differ by less than the slider can show. */
