@@ -18,7 +18,7 @@ export function getNoteCanvas({ page, t }: StateContext) {
   return page.getByRole('slider', { name: t('notes:notes'), exact: true });
 }
 
-/** Opens a track of the demo song from the Library, and waits for its notes, chords and tempo. */
+/** Opens a track of the demo song from the Library, and waits for its notes, chords and key. */
 export async function openNoteEditor(context: StateContext, trackName = 'Lead vocal') {
   const { page, t } = context;
   await tapEditNotes(context, trackName);
@@ -27,7 +27,7 @@ export async function openNoteEditor(context: StateContext, trackName = 'Lead vo
   await page.getByRole('button', { name: chordLabel }).first().waitFor();
   await page
     .getByRole('button', { name: t('panels:key.title') })
-    .getByText(/92/)
+    .getByText(t('music:keyNames.minor', { tonic: 'A' }))
     .waitFor();
 }
 
