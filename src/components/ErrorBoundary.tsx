@@ -1,9 +1,9 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { logFailure } from '../services/diagnosticLog';
 
-/** Shows `fallback` in place of children that threw while rendering. */
+/** Shows a fallback in place of children that threw while rendering. `retry` mounts them again. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren<{ fallback: ReactNode }>,
+  PropsWithChildren<{ renderFallback: (retry: () => void) => ReactNode }>,
   { hasFailed: boolean }
 > {
   state = { hasFailed: false };
@@ -17,6 +17,9 @@ export class ErrorBoundary extends Component<
   }
 
   render() {
-    return this.state.hasFailed ? this.props.fallback : this.props.children;
+    const { children, renderFallback } = this.props;
+    return this.state.hasFailed
+      ? renderFallback(() => this.setState({ hasFailed: false }))
+      : children;
   }
 }

@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { addOpacity } from '../theme/themes';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetPanel, type SheetProps } from './Sheet';
 
 interface ModalSheetProps extends SheetProps {
@@ -15,6 +16,7 @@ export function ModalSheet({ onBackdropPress, ...props }: ModalSheetProps) {
     <Overlay aria-modal style={{ paddingTop: top + 8 }}>
       <Backdrop accessible={false} focusable={false} onPress={onBackdropPress ?? props.onClose} />
       <SheetPanel placement="modal" {...props} />
+      <DoubleTapGuard />
     </Overlay>
   );
 }

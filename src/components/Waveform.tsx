@@ -7,8 +7,7 @@ interface WaveformProps {
   peaks: readonly number[];
   height: number;
   color?: ColorName;
-  /** Bars outside this range of fractions are dimmed. */
-  activeStart?: number;
+  /** Bars after this fraction of the width are dimmed. */
   activeEnd?: number;
   /** The amplitude of a full bar. The default is the highest peak. */
   fullScale?: number;
@@ -23,7 +22,6 @@ export const Waveform = memo(function WaveformBars({
   peaks,
   height,
   color = 'accent',
-  activeStart = 0,
   activeEnd = 1,
   fullScale = Math.max(...peaks),
 }: WaveformProps) {
@@ -35,7 +33,7 @@ export const Waveform = memo(function WaveformBars({
         return (
           <Bar
             key={index}
-            $color={fraction >= activeStart && fraction <= activeEnd ? color : 'border'}
+            $color={fraction <= activeEnd ? color : 'border'}
             style={{
               width: `${55 / peaks.length}%`,
               height: clampNumber(peak * heightPerAmplitude, MIN_BAR_HEIGHT, height),

@@ -1,6 +1,5 @@
 export const MAX_TRACK_COUNT = 64;
 export const MAX_IMPORT_BYTE_COUNT = 4 * 1000 ** 3;
-export const MAX_IMPORT_SEC = 2 * 60 * 60;
 export const MAX_RINGTONE_SEC = 30;
 export const MAX_NAME_LENGTH = 80;
 

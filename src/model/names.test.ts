@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import path from 'node:path';
-import { createSafeFileName, normalizeName } from './names';
+import { MAX_NAME_LENGTH } from './limits';
+import { createSafeFileName, createUniqueName, normalizeName } from './names';
 
 test('normalizeName collapses white space', () => {
   expect(normalizeName('  Verse\n\t2\u00a0 ')).toBe('Verse 2');
@@ -29,4 +30,18 @@ test('any safe file name with an extension is one path component of at most 255 
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  [[], 'Song'],
+  [['Song'], 'Song 2'],
+  [['Song', 'Song 2'], 'Song 3'],
+])('createUniqueName among %j returns "%s"', (usedNames, expectedName) => {
+  expect(createUniqueName('Song', usedNames)).toBe(expectedName);
+});
+
+test('createUniqueName shortens a name that leaves no room for its number', () => {
+  const name = 'a'.repeat(MAX_NAME_LENGTH);
+
+  expect(createUniqueName(name, [name])).toBe(`${name.slice(2)} 2`);
 });

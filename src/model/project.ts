@@ -1,3 +1,4 @@
+import type { TimeRange } from '@pitchloom/audio-engine';
 import type { AudioAsset } from './asset';
 import { DEFAULT_GLOBAL_FX, type ClipEffect, type GlobalFx } from './effects';
 import { createId } from './id';
@@ -44,9 +45,17 @@ export interface Track {
 
 export type EditorMode = 'splice' | 'mix';
 
+export interface LoopState {
+  /** The loop region. It is kept while looping is off. */
+  loopRange: TimeRange | null;
+  isLoopEnabled: boolean;
+}
+
 /** The fields that change without a history entry. No patch refers to them. */
-export interface ProjectMetadata {
+export interface ProjectMetadata extends LoopState {
   title: string;
+  /** The title that the app gave a project that was created empty. */
+  defaultTitle: string | null;
   /** Milliseconds since the Unix epoch. */
   updatedAt: number;
   /** 44,100 when the first asset has that rate, otherwise 48,000. */
@@ -73,11 +82,14 @@ export function createProject(title: string): Project {
   return {
     id: createId(),
     title,
+    defaultTitle: null,
     createdAt: now,
     updatedAt: now,
     sampleRate: 48000,
     mode: 'splice',
     isDraft: true,
+    loopRange: null,
+    isLoopEnabled: false,
     detectedContext: {},
     assets: {},
     tracks: [],

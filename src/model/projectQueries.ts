@@ -55,7 +55,22 @@ export function getProjectDurationSec(project: Project): number {
   return Math.max(0, ...listClips(project).map(getClipEndSec));
 }
 
+export function hasDefaultTitle(project: Project): boolean {
+  return project.title === project.defaultTitle;
+}
+
+/** True once audio has been added, even if an undo or a deletion has removed its clips. */
+export function hasAssets(project: Project): boolean {
+  return Object.keys(project.assets).length > 0;
+}
+
 /** Mute overrides solo. */
 export function isTrackAudible(project: Project, track: Track): boolean {
   return !track.mute && (track.solo || !project.tracks.some(other => other.solo));
+}
+
+export function hasAudibleClip(project: Project): boolean {
+  return project.tracks.some(
+    track => isTrackAudible(project, track) && track.clips.some(clip => !clip.mute),
+  );
 }

@@ -1,11 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TrackPosition } from '../services/import/addAssetToProject';
 import type { IncomingFile } from '../services/interfaces/ImportSources';
 import type { JobData } from '../services/storage/jobRecords';
 
 export type RouteParams = {
   Library: undefined;
-  /** `file` skips the choice of route. `placement` adds the audio to the open project at once. */
-  Import: { file?: IncomingFile; placement?: { trackId?: string; startSec: number } } | undefined;
+  /** `file` skips the choice of route. `target` adds the audio to the open project at once. */
+  Import: { file?: IncomingFile; target?: TrackPosition | 'newTrack' } | undefined;
   WifiTransfer: undefined;
   Editor: { isRecovered?: boolean } | undefined;
   NoteEditor: { clipId: string };

@@ -10,7 +10,7 @@ import { ToastHost } from '../components/Toast';
 import { useAppRuntime } from '../contexts/AppContext';
 import { ProjectContext } from '../contexts/ProjectContext';
 
-function ScreenFailure() {
+function ScreenFailure({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,7 +21,8 @@ function ScreenFailure() {
         title={t('screenFailedTitle')}
         message={t('screenFailedMessage')}
       >
-        <Button label={t('back')} variant="filled" onPress={navigation.goBack} />
+        <Button label={t('retry')} variant="filled" onPress={onRetry} />
+        {navigation.canGoBack() && <Button label={t('back')} onPress={navigation.goBack} />}
       </StatusMessage>
     </Screen>
   );
@@ -33,7 +34,9 @@ function ProjectProvider({ children }: PropsWithChildren) {
   const [openProject] = useState(() => workspace.getOpenProject());
   return (
     <ProjectContext value={openProject}>
-      <ErrorBoundary fallback={<ScreenFailure />}>{children}</ErrorBoundary>
+      <ErrorBoundary renderFallback={retry => <ScreenFailure onRetry={retry} />}>
+        {children}
+      </ErrorBoundary>
     </ProjectContext>
   );
 }

@@ -35,7 +35,10 @@ export function countMovedNotes(before: readonly Note[], after: readonly Note[])
 /** Returns the sounding notes of the chord in `range`, which is in asset time. */
 export function listChordNotes(notes: readonly Note[], clip: Clip, range: TimeRange): Note[] {
   return placeClipNotes(notes, clip)
-    .filter(({ note, startSec, endSec }) => {
+    .filter(({ note, ...placed }) => {
+      // A note that a trim or a split cuts counts by the part that is heard.
+      const startSec = Math.max(placed.startSec, clip.inSec);
+      const endSec = Math.min(placed.endSec, clip.outSec);
       const timeSec = startSec + Math.min((endSec - startSec) / 2, MAX_ANTICIPATION_SEC);
       return isSoundingPitch(note) && range.startSec <= timeSec && timeSec < range.endSec;
     })

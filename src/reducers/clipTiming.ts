@@ -6,7 +6,7 @@ export type RangeEdge = 'start' | 'end';
 export const MIN_CLIP_SEC = 0.05;
 
 /** Returns the project times between which `edge` can move. */
-export function getTrimLimits(clip: ClipTiming, edge: RangeEdge, assetSec: number): NumberRange {
+function getTrimLimits(clip: ClipTiming, edge: RangeEdge, assetSec: number): NumberRange {
   'worklet';
   const assetStartSec = clip.startSec - clip.inSec;
   const endSec = assetStartSec + clip.outSec;

@@ -1,6 +1,6 @@
 import { current } from 'immer';
 import { clampNumber } from '../model/limits';
-import type { Clip, Project } from '../model/project';
+import type { Clip, Project, Track } from '../model/project';
 import {
   convertProjectToAssetSec,
   getAsset,
@@ -92,15 +92,19 @@ export function splitClip(draft: Project, clipId: string, timeSec: number, newCl
   clip.fadeOutSec = 0;
 }
 
-/** Places the copy at the first position after the clip where it overlaps no other clip. */
-export function duplicateClip(draft: Project, clipId: string, newClipId: string): void {
-  const { track, clip } = getClip(draft, clipId);
+/** Adds `clip` at the first position from its `startSec` where it overlaps no other clip. */
+export function insertClip(track: Track, clip: Clip): void {
   const lengthSec = clip.outSec - clip.inSec;
-  let startSec = getClipEndSec(clip);
+  let { startSec } = clip;
   for (const other of [...track.clips].sort((left, right) => left.startSec - right.startSec)) {
     if (canCropClip(other, startSec, startSec + lengthSec)) startSec = getClipEndSec(other);
   }
-  track.clips.push({ ...current(clip), id: newClipId, startSec });
+  track.clips.push({ ...clip, startSec });
+}
+
+export function duplicateClip(draft: Project, clipId: string, newClipId: string): void {
+  const { track, clip } = getClip(draft, clipId);
+  insertClip(track, { ...current(clip), id: newClipId, startSec: getClipEndSec(clip) });
 }
 
 /** The opposite fade is shortened where the two would overlap. */

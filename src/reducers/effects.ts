@@ -24,7 +24,7 @@ export type MixEffectName = 'chorus' | 'reverb';
 
 export type EffectChanges = Partial<Pick<ClipEffect, 'wet' | 'enabled' | 'params'>>;
 
-export function createEffect(type: EffectType): ClipEffect {
+function createEffect(type: EffectType): ClipEffect {
   const { defaultWet, parameters } = EFFECT_DEFINITIONS[type];
   const defaults = Object.entries<EffectParameter>(parameters).map(
     ([name, { defaultValue }]) => [name, defaultValue] as const,

@@ -23,10 +23,14 @@ export function deleteTrack(draft: Project, trackId: string): void {
   draft.tracks.splice(draft.tracks.indexOf(getTrack(draft, trackId)), 1);
 }
 
-/** Returns the first name from `formatName` that no track has, counting from the next track. */
-export function chooseTrackName(project: Project, formatName: (number: number) => string): string {
+/** Returns the first name from `formatName` that no track has, counting from `firstNumber`. */
+export function chooseTrackName(
+  project: Project,
+  formatName: (number: number) => string,
+  firstNumber = project.tracks.length + 1,
+): string {
   const names = new Set(project.tracks.map(track => track.name));
-  let number = project.tracks.length + 1;
+  let number = firstNumber;
   while (names.has(formatName(number))) number++;
   return formatName(number);
 }

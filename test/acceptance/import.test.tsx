@@ -149,3 +149,32 @@ test('the demo song opens with a vocal and a piano track', async () => {
   expect(await findClip('Lead vocal')).toBeOnTheScreen();
   expect(await findClip('Piano')).toBeOnTheScreen();
 });
+
+test('in the Library, an import can join the project that was edited last', async () => {
+  const { services, readSavedProject } = await launchApp({ seedData: seedDemoProject });
+  const path = createMediaFile('Bass.wav', TONE);
+  services.importSources.pickedFile = await createIncomingFile(services, path);
+
+  await pressControl('Import');
+  await pressControl('Files');
+  await pressControl('Add to current project');
+
+  await findClip('Bass');
+  expect((await readSavedProject()).tracks).toHaveLength(3);
+});
+
+test('files that arrive together are imported one after the other', async () => {
+  const { services, readSavedProject } = await launchApp();
+  for (const name of ['Drums.wav', 'Bass.wav']) {
+    const file = await createIncomingFile(services, createMediaFile(name, TONE), 'open-in');
+    await act(async () => services.importSources.incomingFiles.emit(file));
+  }
+
+  await pressControl('Import this file');
+  await pressControl('New project');
+  await pressControl('Import this file');
+  await pressControl('Add to current project');
+
+  await findClip('Bass');
+  expect((await readSavedProject()).tracks.map(track => track.name)).toEqual(['Drums', 'Bass']);
+});

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { seedDemoProject } from '../../dev/driver/sampleData';
 import { createSingingInput } from '../../dev/driver/singingInput';
 import type { NodeServices } from '../../dev/host/createNodeServices';
@@ -92,4 +92,60 @@ test('monitoring over Bluetooth shows the latency warning', async () => {
   await pressControl('Hear myself', 'switch');
 
   expect(await screen.findByText(/^Wireless earphones delay/)).toBeOnTheScreen();
+});
+
+test('going back during a take adds it before the Editor appears', async () => {
+  const { readSavedProject } = await openRecordingScreen();
+  await recordTwoSeconds();
+
+  await pressControl('Back');
+
+  await screen.findByRole('button', { name: 'Edit notes' });
+  expect((await readSavedProject()).tracks[2].clips[0].outSec).toBeGreaterThan(1.9);
+});
+
+test('going back during the count-in creates no track', async () => {
+  const { readSavedProject } = await openRecordingScreen();
+  await pressControl('2 bars', 'radio');
+  await pressControl('Start recording');
+  await screen.findByText('Get ready');
+
+  await pressControl('Back');
+
+  await screen.findByRole('button', { name: 'Edit notes' });
+  expect((await readSavedProject()).tracks).toHaveLength(2);
+});
+
+test('a stop during the count-in opens the microphone again', async () => {
+  const { services } = await openRecordingScreen();
+  await pressControl('2 bars', 'radio');
+  await pressControl('Start recording');
+  await screen.findByText('Get ready');
+  const openInput = jest.spyOn(services.engine, 'openInput');
+
+  await pressControl('Stop recording');
+
+  await waitFor(() => expect(openInput).toHaveBeenCalled());
+});
+
+test('a take that could not be added is recovered on the return to the Editor', async () => {
+  const { services } = await openRecordingScreen();
+  await recordTwoSeconds();
+  jest.spyOn(services.engine, 'probeAudio').mockRejectedValueOnce(new Error('read failed'));
+  await pressControl('Stop recording');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: /^Take 1, / })).toBeOnTheScreen();
+});
+
+test('the count-in is kept for the next take', async () => {
+  await openRecordingScreen();
+  await pressControl('Off', 'radio');
+  await pressControl('Back');
+
+  await pressControl('Record');
+
+  expect(await screen.findByRole('radio', { name: 'Off' })).toBeChecked();
 });

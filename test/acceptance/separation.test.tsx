@@ -73,6 +73,16 @@ test('Karaoke mutes the vocals', async () => {
   expect((await readSavedProject()).tracks.map(track => track.mute)).toEqual([false, true, false]);
 });
 
+test('Karaoke leaves the backing selected', async () => {
+  await openSeparationSheet();
+  await pressControl('Karaoke', 'switch');
+  await separateSong();
+
+  await pressControl('Done');
+
+  expect(await screen.findByRole('button', { name: /^Backing, / })).toBeSelected();
+});
+
 test('one undo removes both stems and unmutes the source', async () => {
   const { readSavedProject } = await openSeparationSheet();
   const { tracks } = await readSavedProject();

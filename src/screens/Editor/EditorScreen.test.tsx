@@ -9,6 +9,7 @@ import {
   pressControl,
 } from '../../../test/support/launchApp';
 import { MAX_TRACK_COUNT } from '../../model/limits';
+import { listClips } from '../../model/projectQueries';
 import { appendTrack, canAddTracks } from '../../reducers/appendTrack';
 import type { ProjectRecipe } from '../../reducers/history';
 import type { AppRuntime } from '../../services/AppRuntime';
@@ -210,4 +211,34 @@ test('without a selection, Effects shows the whole mix only', async () => {
 
   expect(await screen.findByRole('slider', { name: 'Speed' })).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'This clip' })).not.toBeOnTheScreen();
+});
+
+test('audio on a new track starts at the beginning, wherever the playhead is', async () => {
+  await launchEditor();
+  await advancePlayhead(2);
+
+  await pressControl('Add track');
+  await pressControl('Audio from this project');
+  await pressControl(/Piano/);
+
+  expect(listClipLabels()).toContain('demo_piano, clip from 0:00.0 to 0:15.0');
+});
+
+test('a take can start at the beginning instead of the playhead', async () => {
+  await launchEditor();
+  await advancePlayhead(2);
+  await pressControl('Record');
+  await screen.findByText('New track at 0:02.0');
+
+  await pressControl('Record from the beginning');
+
+  expect(screen.getByText('New track at 0:00.0')).toBeOnTheScreen();
+});
+
+test('Export says so when every clip is muted', async () => {
+  await launchEditor(draft => listClips(draft).forEach(clip => (clip.mute = true)));
+
+  await pressControl('Export');
+
+  expect(await screen.findByText('Everything is muted')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export function EmptyProject({ onAddTrack }: { onAddTrack: () => void }) {
           variant="filled"
           icon="tray-arrow-down"
           label={t('importAudio')}
-          onPress={() => navigation.navigate('Import', { placement: { startSec: 0 } })}
+          onPress={() => navigation.navigate('Import', { target: 'newTrack' })}
         />
         <Button
           icon="microphone-outline"

@@ -36,7 +36,7 @@ export function TransportBar({ playhead }: { playhead: PlayheadValues }) {
   const isSilent = durationSec === 0;
 
   function toggleLoop() {
-    if (isLoopEnabled) playback.setLoop(playback.store.getState().loopRange, false);
+    if (isLoopEnabled) playback.setProjectLoop(playback.store.getState().loopRange, false);
     else enableLoop(playback, session.getProject());
   }
 

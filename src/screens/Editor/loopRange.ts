@@ -41,5 +41,5 @@ export function createDefaultLoop(project: Project, playheadSec: number): TimeRa
 export function enableLoop(playback: Playback, project: Project): void {
   const { loopRange, positionSec } = playback.store.getState();
   const isUsable = loopRange && loopRange.startSec < getProjectDurationSec(project);
-  playback.setLoop(isUsable ? loopRange : createDefaultLoop(project, positionSec), true);
+  playback.setProjectLoop(isUsable ? loopRange : createDefaultLoop(project, positionSec), true);
 }

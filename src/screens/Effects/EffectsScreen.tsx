@@ -4,7 +4,7 @@ import { ModalSheet } from '../../components/ModalSheet';
 import { PlayDoneRow } from '../../components/PlayDoneRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useOpenProject, useProject } from '../../contexts/ProjectContext';
-import { findClip, getClipEndSec } from '../../model/projectQueries';
+import { findClip } from '../../model/projectQueries';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClipEffects } from './ClipEffects';
 import { MixEffects } from './MixEffects';
@@ -20,20 +20,16 @@ export function EffectsScreen({ navigation, route }: ScreenProps<'Effects'>) {
   const [scope, setScope] = useState<Scope>('clip');
   const shown = scope === 'clip' ? location : undefined;
 
-  /** A playhead outside the clip would play none of its effects. */
-  function startPlayback() {
-    const { positionSec } = playback.store.getState();
-    if (shown && (positionSec < shown.clip.startSec || positionSec >= getClipEndSec(shown.clip))) {
-      playback.seek(shown.clip.startSec);
-    }
-    playback.play();
-  }
-
   return (
     <ModalSheet
       title={t('title')}
       subtitle={shown?.track.name ?? t('allTracks')}
-      footer={<PlayDoneRow onPlay={startPlayback} onDone={navigation.goBack} />}
+      footer={
+        <PlayDoneRow
+          onPlay={shown && (() => playback.playClip(shown.clip))}
+          onDone={navigation.goBack}
+        />
+      }
       onClose={navigation.goBack}
     >
       {location && (

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { CancelJobButton } from '../../components/CancelJobButton';
 import { Header } from '../../components/Header';
 import { JobFailure } from '../../components/JobFailure';
 import { JobProgress } from '../../components/JobProgress';
 import { Card, Spacer } from '../../components/layout';
-import { Notice } from '../../components/Notice';
 import { Screen, ScreenFooter, ScrollContent } from '../../components/Screen';
 import { ShareButtons } from '../../components/ShareButtons';
+import { SilentProjectMessage } from '../../components/SilentProjectMessage';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
@@ -16,7 +17,7 @@ import { useOpenProject, useProject } from '../../contexts/ProjectContext';
 import { INTERRUPTED_JOB_STATE, useJob } from '../../contexts/useJob';
 import { useMixPeaks } from '../../contexts/useMixPeaks';
 import { formatDuration, useFormatters } from '../../i18n/formatters';
-import { getProjectDurationSec, isTrackAudible } from '../../model/projectQueries';
+import { getProjectDurationSec, hasAudibleClip } from '../../model/projectQueries';
 import type { ScreenProps } from '../../navigation/routes';
 import { estimateByteCount } from '../../services/export/exportFormats';
 import {
@@ -28,7 +29,7 @@ import {
 import type { ExportSettings } from '../../services/storage/jobRecords';
 import { ExportOptions } from './ExportOptions';
 
-export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
+export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const { t } = useTranslation(['export', 'common']);
   const { formatByteCount } = useFormatters();
   const services = useServices();
@@ -48,6 +49,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
     interruptedJob && INTERRUPTED_JOB_STATE,
   );
   const projectSec = getProjectDurationSec(project);
+  const isAudible = hasAudibleClip(project);
   const peaks = useMixPeaks(settings.range ?? { startSec: 0, endSec: projectSec });
   const outputSec = getOutputDurationSec(project, settings.range);
 
@@ -57,12 +59,8 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
   }
 
   function renderContent() {
-    if (projectSec === 0) {
-      return (
-        <StatusMessage icon="music-note-plus" title={t('emptyTitle')} message={t('emptyMessage')}>
-          <Button label={t('common:back')} onPress={navigation.goBack} />
-        </StatusMessage>
-      );
+    if (!isAudible) {
+      return <SilentProjectMessage />;
     }
     switch (state.status) {
       case 'idle':
@@ -72,9 +70,6 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
               settings={settings}
               onChange={changes => setSettings({ ...settings, ...changes })}
             />
-            {!project.tracks.some(track => isTrackAudible(project, track)) && (
-              <Notice message={t('allMuted')} />
-            )}
             <Spacer />
             <Card $gap={8}>
               <Waveform peaks={peaks} height={42} />
@@ -126,10 +121,10 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
         {renderContent()}
       </ScrollContent>
       <ScreenFooter>
-        {state.status === 'idle' && projectSec > 0 && (
+        {state.status === 'idle' && isAudible && (
           <Button label={t('title')} icon="export-variant" variant="filled" onPress={startExport} />
         )}
-        {state.status === 'running' && <Button label={t('common:cancel')} onPress={resetJob} />}
+        {state.status === 'running' && <CancelJobButton onPress={resetJob} />}
         {state.status === 'done' && <ShareButtons file={state.result} />}
       </ScreenFooter>
     </Screen>

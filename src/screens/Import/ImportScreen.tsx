@@ -1,25 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { CancelJobButton } from '../../components/CancelJobButton';
 import { JobFailure } from '../../components/JobFailure';
 import { JobProgress } from '../../components/JobProgress';
 import { ModalSheet } from '../../components/ModalSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { getErrorCode } from '../../services/AppError';
+import { DestinationButtons } from './DestinationButtons';
 import { FileCard } from './FileCard';
 import { RouteGrid } from './RouteGrid';
+import { useCurrentProject } from './useCurrentProject';
 import { useImportFlow } from './useImportFlow';
 
 const CODES_WITH_ADVICE = ['unreadable', 'no-audio', 'too-long', 'too-large'] as const;
 
 export function ImportScreen(props: ScreenProps<'Import'>) {
   const { navigation } = props;
-  const { t } = useTranslation(['import', 'common']);
-  const { state, file, currentTitle, importFrom, placeAsset, restartFlow } = useImportFlow(props);
+  const { t } = useTranslation('import');
+  const { state, file, importFrom, placeAsset, restartFlow } = useImportFlow(props);
+  const currentProject = useCurrentProject();
+  const hasTarget = props.route.params?.target !== undefined;
   const sheetProps = { title: t('title'), onClose: navigation.goBack };
   const busySheetProps = { ...sheetProps, onBackdropPress: () => {} };
 
   if (state.status === 'running') {
-    const footer = <Button label={t('common:cancel')} onPress={restartFlow} />;
+    const footer = <CancelJobButton onPress={restartFlow} />;
     return (
       <ModalSheet {...busySheetProps} footer={footer}>
         {file && <FileCard name={file.name} />}
@@ -43,30 +48,16 @@ export function ImportScreen(props: ScreenProps<'Import'>) {
   }
 
   if (state.status === 'done' && state.result) {
-    const hasCurrentProject = currentTitle !== undefined;
-    const footer = (
-      <>
-        {hasCurrentProject && (
-          <Button
-            label={t('addToCurrent')}
-            icon="playlist-plus"
-            variant="filled"
-            onPress={() => placeAsset('current')}
-          />
-        )}
-        <Button
-          label={t('newProject')}
-          icon="plus"
-          variant={hasCurrentProject ? 'outlined' : 'filled'}
-          onPress={() => placeAsset('new')}
-        />
-      </>
-    );
-    const subtitle = hasCurrentProject
-      ? t('destinationSubtitle', { title: currentTitle })
+    const footer = <DestinationButtons currentProject={currentProject} onChoose={placeAsset} />;
+    const subtitle = currentProject
+      ? t('destinationSubtitle', { title: currentProject.title })
       : t('importedSubtitle');
     return (
-      <ModalSheet {...busySheetProps} subtitle={subtitle} footer={footer}>
+      <ModalSheet
+        {...busySheetProps}
+        subtitle={hasTarget ? undefined : subtitle}
+        footer={!hasTarget && footer}
+      >
         <FileCard name={state.result.originalName} asset={state.result} />
       </ModalSheet>
     );

@@ -3,9 +3,8 @@ import { useErrorToast } from '../../components/Toast';
 import { useAppRuntime } from '../../contexts/AppContext';
 import { useJob } from '../../contexts/useJob';
 import type { AudioAsset } from '../../model/asset';
+import { hasAssets } from '../../model/projectQueries';
 import type { ScreenProps } from '../../navigation/routes';
-import { canAddTracks } from '../../reducers/appendTrack';
-import { AppError } from '../../services/AppError';
 import { logFailure } from '../../services/diagnosticLog';
 import { addAssetToProject, getAssetTitle } from '../../services/import/addAssetToProject';
 import { importFile } from '../../services/import/importFile';
@@ -19,8 +18,7 @@ export function useImportFlow({ navigation, route }: ScreenProps<'Import'>) {
   const { state, startJob, resetJob } = useJob<AudioAsset | null>('importFile');
   const [file, setFile] = useState(route.params?.file ?? null);
   const unplacedAsset = useRef<AudioAsset | null>(null);
-  const placement = route.params?.placement;
-  const currentSession = workspace.getOpenProject()?.session;
+  const target = route.params?.target;
 
   useEffect(
     () => () => {
@@ -32,22 +30,30 @@ export function useImportFlow({ navigation, route }: ScreenProps<'Import'>) {
     [services],
   );
 
-  async function placeAsset(destination: 'new' | 'current') {
+  function openDestination(asset: AudioAsset, projectId: string | undefined) {
+    return projectId
+      ? workspace.openProject(projectId)
+      : workspace.createProject(getAssetTitle(asset));
+  }
+
+  function showEditor(isSameProject: boolean) {
+    const hasEditor = navigation.getState().routes.some(({ name }) => name === 'Editor');
+    if (isSameProject && hasEditor) navigation.popTo('Editor');
+    else navigation.reset({ routes: [{ name: 'Library' }, { name: 'Editor' }] });
+  }
+
+  /** Adds the imported audio to the project with `projectId`, or else to a new one. */
+  async function placeAsset(projectId?: string) {
     const asset = unplacedAsset.current;
     if (!asset) return;
     unplacedAsset.current = null;
     try {
-      if (destination === 'current' && currentSession) {
-        if (!placement?.trackId && !canAddTracks(currentSession.getProject())) {
-          throw new AppError('too-many-tracks', 'The open project has no room for another track');
-        }
-        await addAssetToProject(currentSession, asset, placement);
-        navigation.popTo('Editor');
-      } else {
-        const { session } = await workspace.createProject(getAssetTitle(asset));
-        await addAssetToProject(session, asset);
-        navigation.reset({ routes: [{ name: 'Library' }, { name: 'Editor' }] });
-      }
+      const openProject = workspace.getOpenProject();
+      const isSameProject =
+        openProject !== null && openProject.session.getProject().id === projectId;
+      const { session } = isSameProject ? openProject : await openDestination(asset, projectId);
+      await addAssetToProject(session, asset, target === 'newTrack' ? undefined : target);
+      showEditor(isSameProject);
     } catch (error) {
       unplacedAsset.current = asset;
       showError('placeAsset', error);
@@ -55,18 +61,17 @@ export function useImportFlow({ navigation, route }: ScreenProps<'Import'>) {
   }
 
   async function importFrom(getFile: () => Promise<IncomingFile | null>) {
-    const project = currentSession?.getProject();
-    const hasAudio = Object.keys(project?.assets ?? {}).length > 0;
+    const project = workspace.getOpenProject()?.session.getProject();
+    const sampleRate = project && hasAssets(project) ? project.sampleRate : undefined;
     const asset = await startJob(async options => {
       const incomingFile = await getFile();
       if (!options.signal.aborted) setFile(incomingFile);
-      const sampleRate = hasAudio ? project?.sampleRate : undefined;
       return incomingFile && importFile(services, incomingFile, { ...options, sampleRate });
     });
     if (asset === null) resetJob();
     if (!asset) return;
     unplacedAsset.current = asset;
-    if (placement) await placeAsset('current');
+    if (target) await placeAsset(project?.id);
   }
 
   function restartFlow() {
@@ -77,7 +82,6 @@ export function useImportFlow({ navigation, route }: ScreenProps<'Import'>) {
   return {
     state,
     file,
-    currentTitle: currentSession?.getProject().title,
     importFrom,
     placeAsset,
     restartFlow,

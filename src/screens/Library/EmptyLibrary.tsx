@@ -6,6 +6,7 @@ import { NotesIllustration } from '../../components/NotesIllustration';
 import { ScrollContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../theme/useLayout';
+import { DemoButton } from './DemoButton';
 import type { ProjectActions } from './useProjectActions';
 
 export function EmptyLibrary({
@@ -37,12 +38,7 @@ export function EmptyLibrary({
             onPress={actions.createProject}
           />
           <Button label={t('import')} icon="tray-arrow-down" onPress={onImport} />
-          <Button
-            label={t('tryDemo')}
-            variant="text"
-            isLoading={actions.isCreatingDemo}
-            onPress={actions.createDemoProject}
-          />
+          <DemoButton actions={actions} />
         </Actions>
       </Container>
     </ScrollContent>

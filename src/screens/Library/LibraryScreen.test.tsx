@@ -86,3 +86,29 @@ test('marks a project that cannot be read and keeps it', async () => {
   expect(await screen.findByText("Can't open")).toBeOnTheScreen();
   expect(getListedTitles()).toHaveLength(3);
 });
+
+test('offers the demo song below the projects until it is one of them', async () => {
+  await launchApp({ seedData: seedProjects });
+
+  await pressControl('Try the demo song');
+  await pressControl('Back');
+
+  await screen.findByRole('button', { name: 'Actions for Demo song' });
+  expect(screen.queryByText('Try the demo song')).not.toBeOnTheScreen();
+});
+
+test('a Library that fails to render is shown again by Retry', async () => {
+  const { services } = await launchApp({ engineKind: 'fake', seedData: seedProjects });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await services.database.executeQuery("UPDATE projects SET thumbnail = 'null'");
+  await pressControl('Actions for Blues in E');
+  await pressControl('Rename');
+  await pressControl('Save');
+  await screen.findByText('Something went wrong');
+  await services.database.executeQuery("UPDATE projects SET thumbnail = ''");
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Blues in E')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});

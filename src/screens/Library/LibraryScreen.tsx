@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useLayout } from '../../theme/useLayout';
 import { AdBanner } from './AdBanner';
 import { arrangeProjects, SORT_ORDERS, type SortOrder } from './arrangeProjects';
+import { DemoButton } from './DemoButton';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LoadingList } from './LoadingList';
 import { ProjectDialog, type ProjectDialogRequest } from './ProjectDialog';
@@ -27,13 +28,14 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { t } = useTranslation(['library', 'common']);
   const { isNarrow } = useLayout();
   const { listState, refreshList } = useProjectList();
-  const actions = useProjectActions(refreshList);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<SortOrder>('newest');
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
   const [dialog, setDialog] = useState<ProjectDialogRequest | null>(null);
 
   const projects = listState.status === 'ready' ? listState.projects : undefined;
+  const actions = useProjectActions(projects ?? [], refreshList);
+  const canOfferDemo = query === '' && !projects?.some(({ title }) => title === t('demoTitle'));
   const arrangedProjects = useMemo(
     () => arrangeProjects(projects ?? [], query, sortOrder),
     [projects, query, sortOrder],
@@ -50,6 +52,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       {
         icon: 'content-copy',
         label: t('common:duplicate'),
+        isDisabled: project.isUnreadable,
         onPress: () => actions.duplicateProject(project),
       },
       {
@@ -100,6 +103,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           <ProjectList
             projects={arrangedProjects}
             query={query}
+            footer={canOfferDemo ? <DemoButton actions={actions} /> : undefined}
             getSwipeActions={getEditItems}
             onOpen={project => actions.openProject(project, 'Editor')}
             onShowMenu={project => setDialog({ kind: 'menu', project })}

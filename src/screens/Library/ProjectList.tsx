@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
@@ -12,6 +13,7 @@ import { SwipeActions } from './SwipeActions';
 interface ProjectListProps {
   projects: ProjectSummary[];
   query: string;
+  footer: ReactElement | undefined;
   getSwipeActions: (project: ProjectSummary) => MenuItem[];
   onOpen: (project: ProjectSummary) => void;
   onShowMenu: (project: ProjectSummary) => void;
@@ -19,7 +21,7 @@ interface ProjectListProps {
 }
 
 export function ProjectList(props: ProjectListProps) {
-  const { projects, query, getSwipeActions, onOpen, onShowMenu, onClearQuery } = props;
+  const { projects, query, footer, getSwipeActions, onOpen, onShowMenu, onClearQuery } = props;
   const { t } = useTranslation('library');
   return (
     <FlatList
@@ -39,6 +41,7 @@ export function ProjectList(props: ProjectListProps) {
           </SwipeActions>
         </ListItem>
       )}
+      ListFooterComponent={footer}
       ListEmptyComponent={
         <NoMatch>
           <StatusMessage

@@ -17,12 +17,13 @@ export function SwipeActions({ actions, children }: PropsWithChildren<{ actions:
 
   const renderActions = () => (
     <ActionRow aria-hidden={!isOpen}>
-      {actions.map(({ icon, label, onPress, isDestructive }) => {
+      {actions.map(({ icon, label, onPress, isDestructive, isDisabled }) => {
         const color = isDestructive ? 'danger' : 'accent';
         return (
           <Action
             key={label}
             aria-label={label}
+            disabled={isDisabled}
             $color={color}
             onPress={() => {
               swipeable.current?.close();

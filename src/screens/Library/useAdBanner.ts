@@ -7,7 +7,7 @@ import type { Banner } from '../../services/interfaces/AdService';
 import { runWithTimeout } from '../../services/runWithTimeout';
 
 /** A banner that arrived later would move the buttons under the user's finger. */
-export const BANNER_TIMEOUT_MS = 1500;
+const BANNER_TIMEOUT_MS = 1500;
 
 /** Returns null while the app is ad-free or has no banner. Each return to the screen retries. */
 export function useAdBanner(): Banner | null {

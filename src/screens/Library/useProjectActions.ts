@@ -3,20 +3,22 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, useErrorToast } from '../../components/Toast';
 import { useAppRuntime } from '../../contexts/AppContext';
-import { normalizeName } from '../../model/names';
+import { createUniqueName } from '../../model/names';
 import type { ProjectSummary } from '../../model/projectSummary';
 import { createDemoProject } from '../../services/import/createDemoProject';
 import { duplicateProject } from '../../services/storage/projectCatalogue';
 
 export type ProjectActions = ReturnType<typeof useProjectActions>;
 
-export function useProjectActions(refreshList: () => Promise<void>) {
+export function useProjectActions(projects: ProjectSummary[], refreshList: () => Promise<void>) {
   const { t } = useTranslation('library');
   const { services, workspace } = useAppRuntime();
   const navigation = useNavigation();
   const showError = useErrorToast();
   const isBusy = useRef(false);
   const [runningAction, setRunningAction] = useState<string | null>(null);
+
+  const titles = projects.map(project => project.title);
 
   /** Ignores a second tap while an action runs. */
   async function runAction(name: string, action: () => Promise<unknown>) {
@@ -42,7 +44,7 @@ export function useProjectActions(refreshList: () => Promise<void>) {
       ),
     createProject: () =>
       runAction('createProject', async () => {
-        await workspace.createProject(t('untitled'));
+        await workspace.createUntitledProject(createUniqueName(t('untitled'), titles));
         navigation.navigate('Editor');
       }),
     createDemoProject: () =>
@@ -60,7 +62,11 @@ export function useProjectActions(refreshList: () => Promise<void>) {
       ),
     duplicateProject: ({ id, title }: ProjectSummary) =>
       runAction('duplicateProject', async () => {
-        await duplicateProject(services.database, id, normalizeName(t('copyTitle', { title })));
+        await duplicateProject(
+          services.database,
+          id,
+          createUniqueName(t('copyTitle', { title }), titles),
+        );
         await refreshList();
       }),
     deleteProject: (project: ProjectSummary) =>

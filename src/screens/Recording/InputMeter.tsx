@@ -4,18 +4,17 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import styled from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
+import { getMeterFraction, METER_FLOOR_DB } from '../../components/meterScale';
 import { Notice } from '../../components/Notice';
-import { clampNumber } from '../../model/limits';
 import type { Recorder } from '../../services/recording/Recorder';
 import type { ColorName } from '../../theme/themes';
 
 const SEGMENT_COUNT = 36;
-const FLOOR_DB = -54;
 const CLIPPING_LEVEL = 0.99;
 const CLIPPING_HOLD_MS = 3000;
 
 const SEGMENT_COLORS = Array.from({ length: SEGMENT_COUNT }, (_, index): ColorName => {
-  const db = FLOOR_DB * (1 - index / SEGMENT_COUNT);
+  const db = METER_FLOOR_DB * (1 - index / SEGMENT_COUNT);
   if (db >= -3) return 'danger';
   return db >= -12 ? 'warning' : 'green';
 });
@@ -35,8 +34,7 @@ export function InputMeter({ recorder }: { recorder: Recorder }) {
   useEffect(() => {
     let holdTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = recorder.store.subscribe(({ input: { peakLevel } }) => {
-      const fraction = clampNumber(1 - (20 * Math.log10(peakLevel)) / FLOOR_DB, 0, 1);
-      litFraction.set(withTiming(fraction, { duration: 60 }));
+      litFraction.set(withTiming(getMeterFraction(peakLevel), { duration: 60 }));
       if (peakLevel < CLIPPING_LEVEL) return;
       setIsClipping(true);
       clearTimeout(holdTimer);

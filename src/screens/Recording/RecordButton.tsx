@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 
@@ -12,17 +14,20 @@ interface RecordButtonProps {
 export function RecordButton({ isRecording, isBusy, onPress }: RecordButtonProps) {
   const { t } = useTranslation('recording');
   return (
-    <Ring
-      aria-label={t(isRecording ? 'stop' : 'start')}
-      disabled={isBusy}
-      onPress={() => onPress()}
-    >
-      {isBusy ? (
-        <Spinner color="danger" />
-      ) : (
-        <Shape $size={isRecording ? 30 : 58} $radius={isRecording ? 8 : 29} />
-      )}
-    </Ring>
+    <View>
+      <Ring
+        aria-label={t(isRecording ? 'stop' : 'start')}
+        disabled={isBusy}
+        onPress={() => onPress()}
+      >
+        {isBusy ? (
+          <Spinner color="danger" />
+        ) : (
+          <Shape $size={isRecording ? 30 : 58} $radius={isRecording ? 8 : 29} />
+        )}
+      </Ring>
+      {isRecording && <DoubleTapGuard />}
+    </View>
   );
 }
 

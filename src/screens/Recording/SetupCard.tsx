@@ -53,6 +53,9 @@ export function SetupCard({ setup, isRecording, onShowSheet }: SetupCardProps) {
           onPress={() => onShowSheet('accompaniment')}
         />
       )}
+      {!monitoringEnabled && routes.outputKind === 'builtin' && accompanimentIds.length > 0 && (
+        <Notice color="accent" icon="headphones" message={t('bleedHint')} />
+      )}
       <ListRow icon={isNarrow ? undefined : 'metronome'} title={t('countIn')}>
         <SegmentedControl
           label={t('countIn')}

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useServices } from '../../contexts/AppContext';
+import { useAppRuntime, useServices, useSetting } from '../../contexts/AppContext';
 import { useMixTransform } from '../../contexts/playbackHooks';
 import { useOpenProject } from '../../contexts/ProjectContext';
 import { isTrackAudible } from '../../model/projectQueries';
@@ -29,6 +29,7 @@ export type RecordingSetup = ReturnType<typeof useRecordingSetup>;
 /** The choices for a take. The defaults follow the audio route, and the accompaniment is heard. */
 export function useRecordingSetup() {
   const { session } = useOpenProject();
+  const { settings } = useAppRuntime();
   const routes = useAudioRoutes();
   const [chosenInputId, chooseInput] = useState<string>();
   const [monitoringByOutput, setMonitoringByOutput] = useState({
@@ -36,7 +37,7 @@ export function useRecordingSetup() {
     wired: true,
     bluetooth: false,
   });
-  const [countInBars, setCountInBars] = useState(1);
+  const countInBars = useSetting('countInBars');
   const [tracks] = useState(() =>
     session.getProject().tracks.filter(track => track.clips.length > 0),
   );
@@ -69,7 +70,7 @@ export function useRecordingSetup() {
     setMonitoringEnabled: (isEnabled: boolean) =>
       setMonitoringByOutput({ ...monitoringByOutput, [outputKind]: isEnabled }),
     countInBars,
-    setCountInBars,
+    setCountInBars: (barCount: number) => settings.updateSettings({ countInBars: barCount }),
     tracks,
     accompanimentIds,
     setAccompanimentIds,

@@ -24,15 +24,16 @@ interface ExcerptEditorProps {
   onChange: (changes: Partial<MixExcerpt>) => void;
 }
 
-/** Plays `excerpt` in a loop while mounted, and then restores the project's own loop. */
+/** Plays `excerpt` in a loop while mounted, and then restores the project's own loop and playhead. */
 function useLoopedPreview(excerpt: MixExcerpt): void {
   const { playback } = useOpenProject();
   useMixTransform(useCallback<MixTransform>(mix => ({ ...mix, excerpt }), [excerpt]));
   useEffect(() => {
-    const { loopRange, isLoopEnabled } = playback.store.getState();
+    const { loopRange, isLoopEnabled, positionSec } = playback.store.getState();
     return () => {
       playback.pause();
       playback.setLoop(loopRange, isLoopEnabled);
+      playback.seek(positionSec);
     };
   }, [playback]);
   useEffect(() => {

@@ -6,10 +6,12 @@ import { Header } from '../../components/Header';
 import { JobFailure } from '../../components/JobFailure';
 import { JobProgress } from '../../components/JobProgress';
 import { Screen, ScreenFooter, ScrollContent } from '../../components/Screen';
+import { SilentProjectMessage } from '../../components/SilentProjectMessage';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useServices } from '../../contexts/AppContext';
 import { useOpenProject } from '../../contexts/ProjectContext';
 import { useJob } from '../../contexts/useJob';
+import { hasAudibleClip } from '../../model/projectQueries';
 import { createRingtone, type Ringtone } from '../../services/export/createRingtone';
 import { ExcerptEditor } from './ExcerptEditor';
 import { createInitialRange, getRangeLimits } from './ringtoneRange';
@@ -32,20 +34,14 @@ export function RingtoneScreen() {
   const { state, startJob, resetJob } = useJob<Ringtone>('createRingtone');
   const startRingtone = () =>
     startJob(options => createRingtone(services, project, excerpt, options));
-  const hasAudio = limits.durationSec > 0;
-  const isEditing = hasAudio && state.status === 'idle';
+  const isAudible = hasAudibleClip(project);
+  const isEditing = isAudible && state.status === 'idle';
 
   return (
     <Screen>
       <Header title={t('title')} subtitle={project.title} />
       <ScrollContent hasFooter>
-        {!hasAudio && (
-          <StatusMessage
-            icon="music-note-plus"
-            title={t('export:emptyTitle')}
-            message={t('export:emptyMessage')}
-          />
-        )}
+        {!isAudible && <SilentProjectMessage />}
         {isEditing && (
           <ExcerptEditor
             excerpt={excerpt}
@@ -62,6 +58,7 @@ export function RingtoneScreen() {
         {state.status === 'failed' && (
           <JobFailure error={state.error} fallbackTitle={t('failed')} advice={t('failedAdvice')}>
             <Button label={t('common:retry')} variant="filled" onPress={startRingtone} />
+            <Button label={t('export:changeOptions')} onPress={resetJob} />
           </JobFailure>
         )}
         {state.status === 'done' && <RingtoneResult ringtone={state.result} />}

@@ -19,6 +19,13 @@ export function SeparationOptionsView({ job, onChange }: SeparationOptionsViewPr
   const tracks = useProject(project => project.tracks);
   return (
     <>
+      <ListRow icon="microphone-off" title={t('karaoke')} subtitle={t('karaokeDetail')}>
+        <Switch
+          label={t('karaoke')}
+          value={job.karaokeEnabled}
+          onChange={karaokeEnabled => onChange({ ...job, karaokeEnabled })}
+        />
+      </ListRow>
       <Card $isRaised $padding="4px 14px" role="radiogroup" aria-label={t('clip')}>
         {tracks.flatMap(track =>
           track.clips.map(clip => (
@@ -34,13 +41,6 @@ export function SeparationOptionsView({ job, onChange }: SeparationOptionsViewPr
           )),
         )}
       </Card>
-      <ListRow icon="microphone-off" title={t('karaoke')} subtitle={t('karaokeDetail')}>
-        <Switch
-          label={t('karaoke')}
-          value={job.karaokeEnabled}
-          onChange={karaokeEnabled => onChange({ ...job, karaokeEnabled })}
-        />
-      </ListRow>
       <Text variant="footnote" color="textSecondary">
         {t('limitation')}
       </Text>

@@ -2,10 +2,10 @@ import type { SeparationProgress } from '@pitchloom/audio-engine';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { CancelJobButton } from '../../components/CancelJobButton';
 import { JobFailure } from '../../components/JobFailure';
-import { Row } from '../../components/layout';
 import { ModalSheet } from '../../components/ModalSheet';
-import { PlayButton } from '../../components/PlayButton';
+import { PlayDoneRow } from '../../components/PlayDoneRow';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useServices } from '../../contexts/AppContext';
 import { useOpenProject, useProject } from '../../contexts/ProjectContext';
@@ -74,7 +74,7 @@ export function SeparationScreen({ navigation, route }: ScreenProps<'Separation'
           {...sheetProps}
           title={t('runningTitle')}
           subtitle={sourceLabel}
-          footer={<Button label={t('common:cancel')} onPress={resetJob} />}
+          footer={<CancelJobButton onPress={resetJob} />}
           onBackdropPress={() => {}}
         >
           <SeparationProgressView {...progress} />
@@ -90,28 +90,18 @@ export function SeparationScreen({ navigation, route }: ScreenProps<'Separation'
           <JobFailure error={state.error} fallbackTitle={t('failed')} advice={t('failedAdvice')} />
         </ModalSheet>
       );
-    case 'done': {
-      const footer = (
-        <Row $gap={10}>
-          <PlayButton isSecondary />
-          <Button
-            label={t('common:done')}
-            variant="filled"
-            isFlexible
-            onPress={navigation.goBack}
-          />
-        </Row>
-      );
+    case 'done':
       return (
         <ModalSheet
           {...sheetProps}
           title={t('doneTitle')}
           subtitle={t('doneSubtitle')}
-          footer={footer}
+          footer={
+            <PlayDoneRow onPlay={() => playback.playClip(source.clip)} onDone={navigation.goBack} />
+          }
         >
           <StemSwitches trackIds={state.result} />
         </ModalSheet>
       );
-    }
   }
 }

@@ -1,7 +1,7 @@
 import type { Mix, TimeRange, TransportUpdate } from '@pitchloom/audio-engine';
 import { createStore } from 'zustand/vanilla';
-import type { Project } from '../../model/project';
-import { getProjectDurationSec } from '../../model/projectQueries';
+import type { ClipTiming, LoopState, Project } from '../../model/project';
+import { getClipEndSec, getProjectDurationSec } from '../../model/projectQueries';
 import { createMix } from '../engine/createMix';
 import type { Services } from '../interfaces/Services';
 import type { Unsubscribe } from '../interfaces/Unsubscribe';
@@ -10,10 +10,7 @@ import { getVisibleProject, type ProjectSession } from './ProjectSession';
 /** Changes what is heard without changing the project, as for a comparison or a solo. */
 export type MixTransform = (mix: Mix) => Mix;
 
-export interface PlaybackState extends TransportUpdate {
-  /** The loop region. It is kept while looping is off. */
-  loopRange: TimeRange | null;
-  isLoopEnabled: boolean;
+export interface PlaybackState extends TransportUpdate, LoopState {
   /** The most recent failure to load or play. Each failure is a new object. */
   failure: { error: unknown } | null;
 }
@@ -35,6 +32,8 @@ export class Playback {
   private readonly transforms = new Set<MixTransform>();
   private readonly subscriptions: Unsubscribe[];
   private lastLoad = Promise.resolve();
+  /** Where the playhead returns if the current playback reaches the end of the project. */
+  private returnSec: number | null = null;
   private isClosed = false;
 
   constructor(
@@ -50,7 +49,8 @@ export class Playback {
       audioSession.addInterruptionListener(() => this.pause()),
       device.addForegroundListener(isForeground => !isForeground && this.pause()),
     ];
-    engine.setLoop(undefined);
+    const { loopRange, isLoopEnabled } = session.getProject();
+    this.setLoop(loopRange, isLoopEnabled);
     this.loadMix();
     this.seek(0);
   }
@@ -61,10 +61,20 @@ export class Playback {
     const endSec = loop?.endSec ?? getProjectDurationSec(this.getProject());
     const startSec = loop?.startSec ?? 0;
     if (positionSec < startSec || positionSec > endSec - RESTART_MARGIN_SEC) this.seek(startSec);
+    this.returnSec = this.store.getState().positionSec;
     await this.services.engine.startPlayback().catch(error => this.reportFailure(error));
   }
 
+  /** Plays from the playhead if it is on the clip, and otherwise from the clip's start. */
+  playClip(clip: ClipTiming): Promise<void> {
+    const { positionSec } = this.store.getState();
+    if (positionSec < clip.startSec || positionSec >= getClipEndSec(clip)) this.seek(clip.startSec);
+    return this.play();
+  }
+
   pause(): void {
+    if (this.isClosed) return;
+    this.returnSec = null;
     this.services.engine.pausePlayback();
     this.services.engine.stopAudition();
   }
@@ -77,14 +87,24 @@ export class Playback {
   }
 
   seek(positionSec: number): void {
+    if (this.isClosed) return;
     const clampedSec = Math.max(0, positionSec);
+    if (this.returnSec !== null) this.returnSec = clampedSec;
     this.services.engine.seekPlayback(clampedSec);
     this.store.setState({ positionSec: clampedSec });
   }
 
+  /** Sets a loop that is not stored, as for a preview. */
   setLoop(loopRange: TimeRange | null, isLoopEnabled: boolean): void {
+    if (this.isClosed) return;
     this.services.engine.setLoop(isLoopEnabled && loopRange ? loopRange : undefined);
     this.store.setState({ loopRange, isLoopEnabled });
+  }
+
+  /** Sets the loop and stores it with the project. */
+  setProjectLoop(loopRange: TimeRange | null, isLoopEnabled: boolean): void {
+    this.setLoop(loopRange, isLoopEnabled);
+    this.session.setMetadata({ loopRange, isLoopEnabled });
   }
 
   addMixTransform(transform: MixTransform): Unsubscribe {
@@ -101,6 +121,7 @@ export class Playback {
     return this.lastLoad;
   }
 
+  /** Later commands, as from a screen that unmounts late, do not reach the next project. */
   close(): void {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.pause();
@@ -123,10 +144,19 @@ export class Playback {
 
   private handleUpdate(update: TransportUpdate): void {
     if (this.isClosed) return;
-    if (update.isPlaying !== this.store.getState().isPlaying) {
-      this.services.audioSession.setAudioFocus(update.isPlaying);
-    }
+    const wasPlaying = this.store.getState().isPlaying;
+    if (update.isPlaying !== wasPlaying) this.services.audioSession.setAudioFocus(update.isPlaying);
     this.store.setState(update);
+    if (wasPlaying && !update.isPlaying) this.returnFromEnd(update.positionSec);
+  }
+
+  /** A playhead left at the end would put the next take after the song. */
+  private returnFromEnd(positionSec: number): void {
+    const { returnSec } = this;
+    const endSec = getProjectDurationSec(this.getProject());
+    if (returnSec === null || positionSec < endSec - RESTART_MARGIN_SEC) return;
+    this.returnSec = null;
+    this.seek(returnSec);
   }
 
   private reportFailure(error: unknown): void {

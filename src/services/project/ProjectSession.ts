@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AudioAsset } from '../../model/asset';
 import { chooseProjectSampleRate, type Project, type ProjectMetadata } from '../../model/project';
+import { hasAssets } from '../../model/projectQueries';
 import {
   reduceHistory,
   runRecipe,
@@ -64,18 +65,18 @@ export class ProjectSession {
   }
 
   /**
-   * Registers `assets` and applies `recipe`, which places them. The first audio of an unedited
-   * project sets its sample rate and becomes its baseline, with no history entry.
+   * Registers `assets` and applies `recipe`, which places them. The first audio sets the sample
+   * rate. The first import into an unedited project becomes its baseline, with no history entry.
    */
   addAudio(label: string, assets: AudioAsset[], recipe: ProjectRecipe): void {
     const { project, lastSeq } = this.store.getState();
-    const isFirstAudio = Object.keys(project.assets).length === 0;
+    const isFirstAudio = !hasAssets(project);
     this.cancelPreview();
     this.setMetadata({
       assets: { ...project.assets, ...Object.fromEntries(assets.map(asset => [asset.id, asset])) },
       sampleRate: isFirstAudio ? chooseProjectSampleRate(assets[0].sampleRate) : project.sampleRate,
     });
-    if (isFirstAudio && lastSeq === 0) {
+    if (isFirstAudio && lastSeq === 0 && assets[0].source !== 'recording') {
       this.dispatch({ type: 'editBaseline', recipe, timestamp: Date.now() });
     } else {
       this.applyEdit(label, recipe);

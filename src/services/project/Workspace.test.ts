@@ -12,6 +12,7 @@ import { renderToFile } from '../export/exportProject';
 import { getDirectories } from '../storage/directories';
 import { duplicateProject, listProjects } from '../storage/projectCatalogue';
 import { loadProject } from '../storage/projectReader';
+import type { ProjectSession } from './ProjectSession';
 
 const TONE_PATH = createMediaFile('Tone.wav', 'sine=440:d=1');
 
@@ -158,4 +159,31 @@ test('a launch deletes an asset file that no project names', async () => {
   expect((await first.listAssetFiles()).map(file => file.name)).toEqual(
     Object.keys(first.session.getProject().assets),
   );
+});
+
+describe('closing an untitled project', () => {
+  async function closeUntitledProject(editSession: (session: ProjectSession) => void) {
+    const { services, workspace } = await startRuntime({ engineKind: 'fake' });
+    editSession((await workspace.createUntitledProject('Untitled')).session);
+    await workspace.closeProject();
+    return listProjects(services.database);
+  }
+
+  test('discards it if it is untouched', async () => {
+    expect(await closeUntitledProject(() => {})).toEqual([]);
+  });
+
+  test('keeps it after a rename', async () => {
+    const projects = await closeUntitledProject(session => session.setMetadata({ title: 'Idea' }));
+
+    expect(projects).toHaveLength(1);
+  });
+
+  test('keeps it after an edit', async () => {
+    const projects = await closeUntitledProject(session =>
+      session.applyEdit('track.add', draft => appendTrack(draft, { name: 'Bass' })),
+    );
+
+    expect(projects).toHaveLength(1);
+  });
 });

@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { createProject } from '../../model/project';
+import { createProject, type Project } from '../../model/project';
+import { hasAssets, hasDefaultTitle } from '../../model/projectQueries';
 import type { HistoryState } from '../../reducers/history';
 import { logFailure } from '../diagnosticLog';
 import type { Services } from '../interfaces/Services';
+import { loadUnfinishedTake } from '../recording/takes';
 import { deleteAssetFiles } from '../storage/assetFiles';
 import {
   deleteProjectRows,
@@ -40,11 +42,13 @@ export class Workspace {
     return this.store.getState().openProject;
   }
 
-  async createProject(title: string): Promise<OpenProject> {
-    const project = createProject(title);
-    const state: HistoryState = { project, appliedSeq: 0, lastSeq: 0, unsavedEntries: [] };
-    await saveProject(this.services.database, state, undefined);
-    return this.openProject(project.id);
+  createProject(title: string): Promise<OpenProject> {
+    return this.openNewProject(createProject(title));
+  }
+
+  /** Creates a project that is named after its first import, and discarded if closed untouched. */
+  createUntitledProject(defaultTitle: string): Promise<OpenProject> {
+    return this.openNewProject({ ...createProject(defaultTitle), defaultTitle });
   }
 
   /** Rejects, and marks the project in the Library, if it cannot be read. */
@@ -83,7 +87,10 @@ export class Workspace {
     session.cancelPreview();
     const isSaved = await session.autoSaver.saveNow();
     const wasReopened = this.getOpenProject()?.session === session;
-    if (isSaved && !wasReopened) this.sessions.delete(session.getProject().id);
+    if (isSaved && !wasReopened) {
+      this.sessions.delete(session.getProject().id);
+      await this.discardIfUntouched(session).catch(error => logFailure('discardProject', error));
+    }
     if (!this.getOpenProject()) await this.storeOpenProjectId(null);
     return isSaved;
   }
@@ -105,6 +112,20 @@ export class Workspace {
     for (const fileUri of await deleteProjectRows(this.services.database, projectId)) {
       await deleteAssetFiles(this.services, fileUri);
     }
+  }
+
+  private async openNewProject(project: Project): Promise<OpenProject> {
+    const state: HistoryState = { project, appliedSeq: 0, lastSeq: 0, unsavedEntries: [] };
+    await saveProject(this.services.database, state, undefined);
+    return this.openProject(project.id);
+  }
+
+  private async discardIfUntouched(session: ProjectSession): Promise<void> {
+    const { database } = this.services;
+    const { project, lastSeq } = session.store.getState();
+    if (!hasDefaultTitle(project) || hasAssets(project) || lastSeq > 0) return;
+    if (await loadUnfinishedTake(database, project.id)) return;
+    await deleteProjectRows(database, project.id);
   }
 
   private async activateProject(projectId: string): Promise<OpenProject> {

@@ -9,7 +9,7 @@ import type { OpenProject } from '../project/Workspace';
 import { createAssetLocation } from '../storage/assetFiles';
 import { computeDecodedByteCount, requireFreeSpace } from '../storage/freeSpace';
 import { saveJobRecord } from '../storage/jobRecords';
-import { addTakeToProject, recoverTake, type Take } from './takes';
+import { addTakeToProject, loadUnfinishedTake, recoverTake, type Take } from './takes';
 
 export type StopReason = 'user' | 'interruption' | 'storageFull';
 
@@ -62,7 +62,11 @@ export class Recorder {
     return this.queueCommand(async () => {
       if (this.store.getState().status.name !== 'ready') return;
       this.setStatus({ name: 'starting' });
+      // The new job record replaces the one that protects the previous take until it is stored.
       await recoverTake(this.services, session);
+      if (await loadUnfinishedTake(database, session.getProject().id)) {
+        throw new AppError('storage-full', 'The previous take could not be stored');
+      }
       const project = session.getProject();
       if (!canAddTracks(project)) throw new AppError('too-many-tracks', 'No room for a new track');
       await requireFreeSpace(files, computeDecodedByteCount(MIN_FREE_SEC, 1, project.sampleRate));
@@ -72,14 +76,11 @@ export class Recorder {
       await playback.waitUntilLoaded();
       const { bpm, beatsPerBar } = getMusicalContext(project);
       const countInBeats = countInBars * beatsPerBar;
+      const options = { outputPath, startSec, countInBeats, beatsPerBar, bpm, latencyOffsetSec };
       audioSession.setAudioFocus(true);
-      await engine.startRecording({
-        outputPath,
-        startSec,
-        countInBeats,
-        beatsPerBar,
-        bpm,
-        latencyOffsetSec,
+      await engine.startRecording(options).catch(error => {
+        audioSession.setAudioFocus(false);
+        throw error;
       });
       this.take = take;
       this.setStatus({ name: 'recording' });

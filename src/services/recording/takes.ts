@@ -47,9 +47,9 @@ export async function addTakeToProject(
 ): Promise<number> {
   const { id: projectId, sampleRate } = session.getProject();
   const asset = await describeTake(services, take, sampleRate);
-  if (!asset) {
-    await deleteAssetFiles(services, take.fileUri);
-  } else if (!session.getProject().assets[asset.id]) {
+  const isAlreadyAdded = take.assetId in session.getProject().assets;
+  if (!asset && !isAlreadyAdded) await deleteAssetFiles(services, take.fileUri);
+  if (asset && !isAlreadyAdded) {
     const clips = [createClip(asset, { startSec: take.startSec })];
     session.addAudio('track.record', [asset], draft =>
       appendTrack(draft, { name: take.trackName, kind: 'recording', clips }),
@@ -61,12 +61,22 @@ export async function addTakeToProject(
   return asset?.durationSec ?? 0;
 }
 
+/** Returns the take that was started and is not known to be stored with its project, if any. */
+export async function loadUnfinishedTake(
+  database: Services['database'],
+  projectId: string,
+): Promise<Take | undefined> {
+  const record = await loadJobRecord(database, projectId, 'recording');
+  return record?.status === 'done' ? undefined : record?.data;
+}
+
 /** Adds a take that a crash or a failure kept out of the project. Resolves to true if there was one. */
 export async function recoverTake(
   services: TakeServices,
   session: ProjectSession,
 ): Promise<boolean> {
-  const record = await loadJobRecord(services.database, session.getProject().id, 'recording');
-  if (!record || record.status === 'done') return false;
-  return (await addTakeToProject(services, session, record.data)) > 0;
+  const take = await loadUnfinishedTake(services.database, session.getProject().id);
+  if (!take) return false;
+  const wasMissing = !(take.assetId in session.getProject().assets);
+  return (await addTakeToProject(services, session, take)) > 0 && wasMissing;
 }

@@ -1,11 +1,12 @@
 import type { SeparationProgress } from '@pitchloom/audio-engine';
 import type { AudioAsset } from '../../model/asset';
 import { createId } from '../../model/id';
+import { createUniqueName } from '../../model/names';
 import { createClip, type Clip } from '../../model/project';
 import { getAsset, getClip } from '../../model/projectQueries';
 import { appendTrack, canAddTracks } from '../../reducers/appendTrack';
+import { updateClip } from '../../reducers/clips';
 import { AppError } from '../AppError';
-import { createClipInput } from '../engine/createMix';
 import { runEngineJob } from '../engine/engineJob';
 import { decodeAsset } from '../import/decodeAsset';
 import type { Services } from '../interfaces/Services';
@@ -13,6 +14,7 @@ import type { ProjectSession } from '../project/ProjectSession';
 import { createAssetLocation, deleteAssetFiles } from '../storage/assetFiles';
 import { computeDecodedByteCount, requireFreeSpace } from '../storage/freeSpace';
 import { runRecordedJob, type JobData } from '../storage/jobRecords';
+import { hasNoteEdits, withSeparationSource } from './separationSource';
 
 export const STEM_KINDS = ['vocals', 'backing'] as const;
 
@@ -38,7 +40,8 @@ async function createStemAssets(
   const { engine, files } = services;
   const project = session.getProject();
   const { clip } = getClip(project, clipId);
-  const { channels } = getAsset(project, clip.assetId);
+  // A render is always stereo.
+  const channels = hasNoteEdits(clip) ? 2 : getAsset(project, clip.assetId).channels;
   const byteCount = computeDecodedByteCount(clip.outSec - clip.inSec, channels, project.sampleRate);
   await requireFreeSpace(files, REQUIRED_SIZE_RATIO * byteCount);
 
@@ -47,8 +50,6 @@ async function createStemAssets(
     backing: createAssetLocation(services),
   };
   const request = {
-    input: createClipInput(project, clip, files.documentDirectory),
-    range: { startSec: clip.inSec, endSec: clip.outSec },
     vocalsPath: locations.vocals.path,
     backingPath: locations.backing.path,
     karaokeEnabled,
@@ -61,8 +62,10 @@ async function createStemAssets(
       { signal },
     );
   try {
-    await runEngineJob(engine, signal, jobId =>
-      engine.separateVocals(jobId, request, progress => onProgress?.(progress)),
+    await withSeparationSource(services, project, clip, signal, source =>
+      runEngineJob(engine, signal, jobId =>
+        engine.separateVocals(jobId, { ...source, ...request }, progress => onProgress?.(progress)),
+      ),
     );
     const stems = { vocals: await decodeStem('vocals'), backing: await decodeStem('backing') };
     if (signal?.aborted) throw new AppError('cancelled', 'The separation was cancelled');
@@ -73,12 +76,38 @@ async function createStemAssets(
   }
 }
 
-/** The stems keep the source's position, level and fades, so the mix sounds as before. */
-function createStemClip(
-  asset: AudioAsset,
-  { startSec, gainDb, fadeInSec, fadeOutSec }: Clip,
-): Clip {
-  return createClip(asset, { startSec, gainDb, fadeInSec, fadeOutSec });
+/** The stems keep the source's position, level, fades and effects, so the mix sounds as before. */
+function createStemClip(asset: AudioAsset, source: Clip): Clip {
+  const { startSec, gainDb, fadeInSec, fadeOutSec, effects } = source;
+  return createClip(asset, { startSec, gainDb, fadeInSec, fadeOutSec, effects });
+}
+
+function addStemTracks(
+  session: ProjectSession,
+  { clipId, karaokeEnabled }: JobData['separation'],
+  assets: Stems<AudioAsset>,
+  trackNames: Stems<string>,
+): Stems<string> {
+  const project = session.getProject();
+  const { track, clip } = getClip(project, clipId);
+  const usedNames = project.tracks.map(({ name }) => name);
+  const trackIds = { vocals: createId(), backing: createId() };
+  session.addAudio('clip.separate', Object.values(assets), draft => {
+    updateClip(draft, clipId, { mute: true });
+    for (const kind of STEM_KINDS) {
+      appendTrack(draft, {
+        id: trackIds[kind],
+        name: createUniqueName(trackNames[kind], usedNames),
+        kind,
+        volumeDb: track.volumeDb,
+        pan: track.pan,
+        solo: track.solo,
+        mute: kind === 'vocals' && karaokeEnabled,
+        clips: [createStemClip(assets[kind], clip)],
+      });
+    }
+  });
+  return trackIds;
 }
 
 /** Adds both stems as tracks and mutes the source clip, in one edit. Returns the tracks' ids. */
@@ -92,29 +121,11 @@ export async function separateClip(
   if (!canAddTracks(project, STEM_KINDS.length)) {
     throw new AppError('too-many-tracks', 'The project has no room for two stems');
   }
-  const assets = await runRecordedJob(
-    services.database,
-    project.id,
-    { kind: 'separation', data: job },
-    () => createStemAssets(services, session, job, options),
-  );
-  const trackIds = { vocals: createId(), backing: createId() };
-  session.addAudio('clip.separate', Object.values(assets), draft => {
-    const { track, clip } = getClip(draft, job.clipId);
-    clip.mute = true;
-    for (const kind of STEM_KINDS) {
-      appendTrack(draft, {
-        id: trackIds[kind],
-        name: options.trackNames[kind],
-        kind,
-        volumeDb: track.volumeDb,
-        pan: track.pan,
-        solo: track.solo,
-        mute: kind === 'vocals' && job.karaokeEnabled,
-        clips: [createStemClip(assets[kind], clip)],
-      });
-    }
+  const record = { kind: 'separation', data: job } as const;
+  return runRecordedJob(services.database, project.id, record, async () => {
+    const assets = await createStemAssets(services, session, job, options);
+    const trackIds = addStemTracks(session, job, assets, options.trackNames);
+    await session.autoSaver.saveNow();
+    return trackIds;
   });
-  await session.autoSaver.saveNow();
-  return trackIds;
 }

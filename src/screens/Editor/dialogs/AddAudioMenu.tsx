@@ -5,16 +5,17 @@ import { usePlaybackState } from '../../../contexts/playbackHooks';
 import { useCommittedProject, useOpenProject } from '../../../contexts/ProjectContext';
 import { formatPosition } from '../../../i18n/formatters';
 import type { Track } from '../../../model/project';
+import { hasAssets } from '../../../model/projectQueries';
 import { appendTrack } from '../../../reducers/appendTrack';
 import { chooseTrackName } from '../../../reducers/tracks';
 import type { DialogProps } from './dialog';
 
-/** The sources of a clip for `track`, or of a new track. Audio starts at the playhead. */
+/** The sources of a clip for `track`, or of a new track. */
 export function AddAudioMenu({ track, onShowDialog, onClose }: DialogProps & { track?: Track }) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const { session, playback } = useOpenProject();
-  const hasAssets = useCommittedProject(project => Object.keys(project.assets).length > 0);
+  const canReuseAudio = useCommittedProject(hasAssets);
   const position = usePlaybackState(state => formatPosition(state.positionSec));
   const trackId = track?.id;
 
@@ -29,13 +30,13 @@ export function AddAudioMenu({ track, onShowDialog, onClose }: DialogProps & { t
       label: t('importAudio'),
       onPress: () => {
         const startSec = playback.store.getState().positionSec;
-        navigation.navigate('Import', { placement: { trackId, startSec } });
+        navigation.navigate('Import', { target: trackId ? { trackId, startSec } : 'newTrack' });
       },
     },
     {
       icon: 'waveform',
       label: t('reuseAudio'),
-      isDisabled: !hasAssets,
+      isDisabled: !canReuseAudio,
       onPress: () => onShowDialog({ kind: 'chooseAsset', trackId }),
     },
   ];
@@ -51,7 +52,7 @@ export function AddAudioMenu({ track, onShowDialog, onClose }: DialogProps & { t
   return (
     <MenuSheet
       title={track ? t('addClipTo', { track: track.name }) : t('addTrack')}
-      subtitle={t('startsAt', { position })}
+      subtitle={track && t('startsAt', { position })}
       items={track ? clipItems : [...clipItems, ...newTrackItems]}
       onClose={onClose}
     />

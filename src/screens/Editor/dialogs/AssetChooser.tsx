@@ -29,7 +29,8 @@ export function AssetChooser({ trackId, onClose }: AssetChooserProps) {
 
   function addAsset(asset: AudioAsset) {
     onClose();
-    addAssetToProject(session, asset, { trackId, startSec: playback.store.getState().positionSec });
+    const startSec = playback.store.getState().positionSec;
+    addAssetToProject(session, asset, trackId ? { trackId, startSec } : undefined);
   }
 
   return (

@@ -7,9 +7,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { Column } from '../../../components/layout';
+import { getMeterFraction } from '../../../components/meterScale';
 import { useOpenProject } from '../../../contexts/ProjectContext';
 import type { ColorName } from '../../../theme/themes';
-import { getMeterFraction } from './meterScale';
 
 interface LevelMeterProps {
   trackId: string;

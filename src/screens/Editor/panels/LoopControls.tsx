@@ -13,7 +13,7 @@ export function LoopControls({ clip }: { clip: Clip | undefined }) {
 
   function loopBars() {
     const { positionSec } = playback.store.getState();
-    playback.setLoop(createDefaultLoop(session.getProject(), positionSec), true);
+    playback.setProjectLoop(createDefaultLoop(session.getProject(), positionSec), true);
   }
 
   return (
@@ -23,14 +23,16 @@ export function LoopControls({ clip }: { clip: Clip | undefined }) {
           { edge: 'start', timeSec: loop.startSec },
           { edge: 'end', timeSec: loop.endSec },
         ]}
-        onChange={(edge, timeSec) => playback.setLoop(moveLoopEdge(loop, edge, timeSec), true)}
+        onChange={(edge, timeSec) =>
+          playback.setProjectLoop(moveLoopEdge(loop, edge, timeSec), true)
+        }
       />
       <ShortcutRow>
         <ShortcutChip
           icon="waveform"
           label={t('loopClip')}
           disabled={!clip}
-          onPress={() => clip && playback.setLoop(getClipLoop(clip), true)}
+          onPress={() => clip && playback.setProjectLoop(getClipLoop(clip), true)}
         />
         <ShortcutChip icon="metronome" label={t('loopBars')} onPress={loopBars} />
       </ShortcutRow>

@@ -35,7 +35,7 @@ const HANDLE_WIDTH = 8;
 const HANDLE_HEIGHT = 28;
 
 /** Returns null for a clip outside the viewport. */
-export function getClipBox(viewport: Viewport, clip: SceneClip): Box | null {
+function getClipBox(viewport: Viewport, clip: SceneClip): Box | null {
   'worklet';
   const y = getClipTop(viewport, clip.trackIndex);
   const height = getClipHeight(viewport.trackHeight);

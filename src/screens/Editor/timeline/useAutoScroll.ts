@@ -9,6 +9,7 @@ import {
   getScrollYForTrack,
   getScrollYLimits,
   isRangeVisible,
+  shouldFitAddedAudio,
   shouldFollowPlayhead,
 } from './viewport';
 
@@ -19,7 +20,7 @@ function revealRange(timeline: TimelineValues, startSec: number, endSec: number)
   timeline.scrollX.set(getScrollXForTime(viewport, startSec));
 }
 
-/** Brings the first audio, the playhead, a new track and the selected clip into view. */
+/** Brings added audio, the playhead, a new track and the selected clip into view. */
 export function useAutoScroll(
   timeline: TimelineValues,
   playheadSec: DerivedValue<number>,
@@ -39,9 +40,12 @@ export function useAutoScroll(
   );
 
   useAnimatedReaction(
-    () => scene.get().durationSec > 0,
-    (hasAudio, hadAudio) => {
-      if (hasAudio && hadAudio === false) fitTimeline(timeline);
+    () => ({ clipCount: scene.get().clips.length, durationSec: scene.get().durationSec }),
+    ({ clipCount, durationSec }, previous) => {
+      if (!previous || clipCount <= previous.clipCount) return;
+      if (shouldFitAddedAudio(readViewport(timeline), durationSec, previous.durationSec)) {
+        fitTimeline(timeline);
+      }
     },
   );
 

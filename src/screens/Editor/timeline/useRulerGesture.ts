@@ -33,7 +33,7 @@ export function useRulerGesture({ viewport, scrubSec, loop, snapGrid }: RulerGes
   }
 
   function commitLoop(range: TimeRange) {
-    playback.setLoop(range, true);
+    playback.setProjectLoop(range, true);
   }
 
   function triggerHapticTick() {

@@ -6,6 +6,7 @@ import {
   getFittedZoom,
   getScrollYForTrack,
   getScrollYLimits,
+  shouldFitAddedAudio,
   shouldFollowPlayhead,
   zoomViewport,
 } from './viewport';
@@ -68,4 +69,13 @@ test.each([
   [230, 'end'],
 ])('findLoopEdge at x = %d returns %s', (x, expected) => {
   expect(findLoopEdge(createViewport(), { startSec: 5, endSec: 10 }, x)).toBe(expected);
+});
+
+test.each([
+  ['the first audio', 0, 5, true],
+  ['audio that outgrows a view of the whole project', 15, 60, true],
+  ['audio that is already in view', 10, 15, false],
+  ['audio added while zoomed in', 60, 90, false],
+])('shouldFitAddedAudio for %s', (_name, previousSec, durationSec, expected) => {
+  expect(shouldFitAddedAudio(createViewport(), durationSec, previousSec)).toBe(expected);
 });

@@ -80,7 +80,7 @@ export function getFittedZoom(width: number, durationSec: number): number {
   return Math.min(MAX_POINTS_PER_SEC, contentWidth / (durationSec || DEFAULT_SPAN_SEC));
 }
 
-export function getZoomLimits(width: number, durationSec: number): NumberRange {
+function getZoomLimits(width: number, durationSec: number): NumberRange {
   'worklet';
   const widestSpanSec = Math.max(DEFAULT_SPAN_SEC, 2 * durationSec);
   return { min: getFittedZoom(width, widestSpanSec), max: MAX_POINTS_PER_SEC };
@@ -120,6 +120,13 @@ export function isRangeVisible(viewport: Viewport, startSec: number, endSec: num
   return (
     convertTimeToX(viewport, endSec) >= 0 && convertTimeToX(viewport, startSec) <= viewport.width
   );
+}
+
+/** The first audio is fitted, and a view of the whole project stays one when the project grows. */
+export function shouldFitAddedAudio(viewport: Viewport, durationSec: number, previousSec: number) {
+  'worklet';
+  const { startSec, endSec } = getVisibleRange(viewport);
+  return previousSec === 0 || (startSec <= 0 && previousSec <= endSec && endSec < durationSec);
 }
 
 /** Returns the `scrollX` that puts `timeSec` near the leading edge. */

@@ -22,7 +22,7 @@ const HORIZONTAL_PADDING = 3;
 const MIN_HALF_HEIGHT = 0.1;
 
 /** Returns the linear gain of the clip's fades at a time in its asset. */
-export function getFadeGain(clip: SceneClip, assetSec: number): number {
+function getFadeGain(clip: SceneClip, assetSec: number): number {
   'worklet';
   const fadeInGain = clip.fadeInSec > 0 ? (assetSec - clip.inSec) / clip.fadeInSec : 1;
   const fadeOutGain = clip.fadeOutSec > 0 ? (clip.outSec - assetSec) / clip.fadeOutSec : 1;

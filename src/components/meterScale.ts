@@ -1,8 +1,8 @@
-import { clampNumber } from '../../../model/limits';
+import { clampNumber } from '../model/limits';
 
-const FLOOR_DB = -54;
+export const METER_FLOOR_DB = -54;
 
 /** Returns how much of a meter a linear peak `amplitude` fills, on a decibel scale up to 0 dBFS. */
 export function getMeterFraction(amplitude: number): number {
-  return clampNumber(1 - (20 * Math.log10(amplitude)) / FLOOR_DB, 0, 1);
+  return clampNumber(1 - (20 * Math.log10(amplitude)) / METER_FLOOR_DB, 0, 1);
 }
