@@ -8,7 +8,8 @@ import {
 } from '../../test/support/music';
 import { DEFAULT_MUSICAL_CONTEXT, type ChordSegment } from '../model/musicalContext';
 import type { Note } from '../model/note';
-import { createClipLane, detectClipChords } from './chordLane';
+import { createClipLane } from './chordLane';
+import { detectClipChords } from './clipChords';
 import { formatChord } from './spelling';
 
 const clip = createNoteClip(true);

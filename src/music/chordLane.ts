@@ -3,9 +3,8 @@ import type { Chord, ChordSegment, MusicalContext } from '../model/musicalContex
 import type { Note } from '../model/note';
 import type { Clip } from '../model/project';
 import { convertAssetToProjectSec, convertProjectToAssetSec } from '../model/projectQueries';
-import { detectChords } from './chordDetection';
 import { areChordsEqual, findSegmentAt } from './chords';
-import { placeClipNotes } from './noteRanges';
+import { detectClipChords } from './clipChords';
 import { findFirstIndex } from './search';
 
 /** What remains of a chord next to a correction is dropped when it is too short to tap or hear. */
@@ -63,17 +62,6 @@ export function overlaySegments<Segment extends TimeRange>(
   return [...subtractRanges(lower, upper), ...upper].sort((a, b) => a.startSec - b.startSec);
 }
 
-/** Returns the chords of a clip's polyphonic notes, in asset time and without corrections. */
-export function detectClipChords(
-  clip: Clip,
-  notes: readonly Note[],
-  context: MusicalContext,
-): ChordSegment[] {
-  const polyphonicClip = { ...clip, noteMap: { ...clip.noteMap, polyphonic: true } };
-  const grid = { ...context, gridOffsetSec: convertProjectToAssetSec(clip, context.gridOffsetSec) };
-  return detectChords(placeClipNotes(notes, polyphonicClip), context.referenceHz, grid);
-}
-
 /** Returns the clip's `detectedChords` with its corrections on top, in project time. */
 export function createClipLane(clip: Clip, detectedChords: readonly ChordSegment[]): LaneChord[] {
   const segments = overlaySegments(
@@ -90,23 +78,6 @@ export function createClipLane(clip: Clip, detectedChords: readonly ChordSegment
     }));
 }
 
-/** Several screens show the lane of one immutable note list, which is named only once. */
-const detectionsByNotes = new WeakMap<
-  readonly Note[],
-  { inputs: string; chords: ChordSegment[] }
->();
-
-function getClipChords(clip: Clip, notes: readonly Note[], context: MusicalContext) {
-  const { referenceHz, bpm, gridOffsetSec, beatsPerBar } = context;
-  const { startSec, inSec, outSec } = clip;
-  const inputs = [referenceHz, bpm, gridOffsetSec, beatsPerBar, startSec, inSec, outSec].join();
-  const cached = detectionsByNotes.get(notes);
-  if (cached?.inputs === inputs) return cached.chords;
-  const chords = detectClipChords(clip, notes, context);
-  detectionsByNotes.set(notes, { inputs, chords });
-  return chords;
-}
-
 /** `notesByAssetId` holds the notes of each finished polyphonic analysis. */
 export function createTrackLane(
   clips: readonly Clip[],
@@ -117,7 +88,7 @@ export function createTrackLane(
     const editedNotes = clip.noteMap.polyphonic ? clip.noteMap.notes : null;
     const notes = editedNotes ?? notesByAssetId[clip.assetId];
     if (clip.mute || !notes) return lane;
-    return overlaySegments(lane, createClipLane(clip, getClipChords(clip, notes, context)));
+    return overlaySegments(lane, createClipLane(clip, detectClipChords(clip, notes, context)));
   }, []);
 }
 

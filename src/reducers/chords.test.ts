@@ -41,6 +41,15 @@ test('revoiceNotes includes a strum that anticipates the bar', () => {
   expect(revoiced.map(getEditedMidi)).toEqual(parsePitches('F Ab C5'));
 });
 
+test("revoiceNotes includes a chord whose attack the clip's trim cuts off", () => {
+  const notes = createChordNotes(['F A C5']);
+  const trimmedClip = { ...clip, inSec: 1 };
+
+  const revoiced = revoiceNotes(notes, trimmedClip, { ...firstBar, startSec: 1 }, TO_F_MINOR, 440);
+
+  expect(revoiced.map(getEditedMidi)).toEqual(parsePitches('F Ab C5'));
+});
+
 test('fitNotesToKey turns C, F and G into Cm, Fm and Gm', () => {
   const notes = createChordNotes(['C E G', 'C F A', 'B3 D G']);
 

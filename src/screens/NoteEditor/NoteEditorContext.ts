@@ -14,7 +14,7 @@ export type Panel =
   | { name: 'revoice'; segment?: LaneChord }
   | { name: 'chordName'; segment: LaneChord };
 
-export type Dialog = 'menu' | 'snap' | 'track' | 'confirmMerge' | 'confirmMode';
+export type Dialog = 'menu' | 'snap' | 'track' | 'addNote' | 'confirmMerge' | 'confirmMode';
 
 /** What floats at the top of the canvas. */
 export type Banner = 'addNote' | 'suggestChords' | 'hint' | 'modeSwitch';

@@ -4,6 +4,7 @@ import { useErrorToast } from '../../components/Toast';
 import { useAppRuntime, useServices, useSetting } from '../../contexts/AppContext';
 import { useOpenProject } from '../../contexts/ProjectContext';
 import { useChordLane } from '../../contexts/useChordLane';
+import { getSegmentKey } from '../../music/chordLane';
 import { setClipNotes } from '../../reducers/notes';
 import { useLayout } from '../../theme/useLayout';
 import { Audition } from './Audition';
@@ -78,6 +79,11 @@ export function NoteEditorProvider({
   const audition = useAudition(edited);
   const chords = useChordLane(clip.id);
   const banner = useBanner(edited, ui);
+  // An undo can rename or remove the chord that a panel edits.
+  const panelChordKey = ui.panel?.segment && getSegmentKey(ui.panel.segment);
+  if (panelChordKey && !chords.some(chord => getSegmentKey(chord) === panelChordKey)) {
+    updateUi({ panel: null });
+  }
 
   const windowSize = useWindowDimensions();
   const { width, height } = ui.canvasSize ?? windowSize;

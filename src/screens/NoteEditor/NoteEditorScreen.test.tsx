@@ -219,6 +219,39 @@ describe('listening', () => {
     expect(getLoadedEdits()).toBeDefined();
   });
 
+  test('a panel that opens while Original is held plays the edits', async () => {
+    const { services } = await launchTake({ pitches: [57.3, 60, 62.7] });
+    const loadProject = jest.spyOn(services.engine, 'loadProject');
+    await act(async () => fireEvent(screen.getByRole('button', { name: 'Original' }), 'pressIn'));
+
+    await pressControl('Tune');
+
+    expect(loadProject.mock.lastCall?.[0].tracks[0].clips[0].voiceEdits).toBeDefined();
+  });
+
+  test('leaving the screen while Original is held stops its playback', async () => {
+    const { services } = await launchTake();
+    const pausePlayback = jest.spyOn(services.engine, 'pausePlayback');
+    await act(async () => fireEvent(screen.getByRole('button', { name: 'Original' }), 'pressIn'));
+
+    await pressControl('Back');
+
+    await waitFor(() => expect(pausePlayback).toHaveBeenCalled());
+  });
+
+  test("the timeline's loop is off in the Note Editor and on again after it", async () => {
+    const { services } = await launchTake();
+    await pressControl('Back');
+    await pressControl('Loop');
+    const setLoop = jest.spyOn(services.engine, 'setLoop');
+
+    await pressControl('Edit notes');
+    await waitFor(() => expect(setLoop).toHaveBeenLastCalledWith(undefined));
+    await pressControl('Back');
+
+    await waitFor(() => expect(setLoop.mock.lastCall?.[0]).toMatchObject({ startSec: 0 }));
+  });
+
   test('a phrase loops alone, and leaving the screen restores the mix and ends the loop', async () => {
     const { services } = await launchNoteEditor();
     const setLoop = jest.spyOn(services.engine, 'setLoop');
@@ -281,6 +314,19 @@ describe('menu', () => {
 
     expect(await screen.findByRole('button', { name: 'Re-voice' })).toBeOnTheScreen();
   });
+
+  test('undoing the creation of the open harmony track opens its lead', async () => {
+    await launchNoteEditor();
+    await pressControl('Harmony');
+    await pressControl('Add 1 voice');
+    await chooseMenuItem('Switch track');
+    await pressControl(/^Harmony/, 'radio');
+    await screen.findByRole('heading', { name: 'Harmony · 3rd up' });
+
+    await pressControl('Undo');
+
+    expect(await screen.findByRole('heading', { name: 'Lead vocal' })).toBeOnTheScreen();
+  });
 });
 
 describe('Chords mode', () => {
@@ -305,6 +351,23 @@ describe('Chords mode', () => {
 
     await screen.findByRole('button', { name: 'Harmony' });
     expect(screen.queryByText('Tap where the missed note sounds.')).toBeNull();
+  });
+
+  test('a screen reader adds a note by choosing its pitch', async () => {
+    const app = await launchNoteEditor('Piano');
+    await pressControl('First note');
+    await chooseMenuItem('Add note');
+    await pressControl('Choose pitch');
+    await pressControl('Increase Pitch');
+
+    await pressControl(/^Add [A-G]/);
+
+    const notes = await readNotes(app, 1);
+    const addedNote = notes.find(note => !/^n\d+$/.test(note.id));
+    expect(addedNote).toMatchObject({
+      startSec: notes[0].startSec,
+      detectedMidi: Math.round(notes[0].detectedMidi) + 1,
+    });
   });
 
   test('Add note marks a note at the next tap, and Remove note takes it away', async () => {

@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
 import { Screen } from '../../components/Screen';
-import { useAnalysis, useCommittedProject } from '../../contexts/ProjectContext';
+import { useAnalysis } from '../../contexts/ProjectContext';
 import { useContextDetection } from '../../contexts/useContextDetection';
 import type { Analysis } from '../../model/analysis';
-import { findClip, type ClipLocation } from '../../model/projectQueries';
+import type { ClipLocation } from '../../model/projectQueries';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLayout } from '../../theme/useLayout';
 import { ActivePanel } from './ActivePanel';
@@ -18,13 +18,12 @@ import {
   NoNotesScreen,
 } from './StatusScreens';
 import { useEditedClip } from './useEditedClip';
+import { useOpenClip } from './useOpenClip';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
-  const { clipId } = route.params;
-  const track = useCommittedProject(project => findClip(project, clipId)?.track);
-  const clip = track?.clips.find(candidate => candidate.id === clipId);
+  const location = useOpenClip(route.params.clipId);
   useContextDetection();
-  return track && clip ? <ClipScreen track={track} clip={clip} /> : <ClipRemovedScreen />;
+  return location ? <ClipScreen {...location} /> : <ClipRemovedScreen />;
 }
 
 function ClipScreen(location: ClipLocation) {

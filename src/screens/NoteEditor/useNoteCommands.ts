@@ -26,7 +26,7 @@ import { useNoteEditor } from './NoteEditorContext';
 import { findSplitFraction } from './splitPoint';
 
 /** The keys of a piano, which are the pitches that Chords mode can isolate. */
-const ADDED_PITCH_RANGE = { min: 21, max: 108 };
+export const ADDED_PITCH_RANGE = { min: 21, max: 108 };
 const MIN_ADDED_SEC = 0.1;
 
 /** Returns the edits of the selection that the inspector, the toolbar and the menu offer. */

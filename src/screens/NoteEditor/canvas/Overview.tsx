@@ -7,18 +7,18 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled, { useTheme } from 'styled-components/native';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import { clampNumber } from '../../../model/limits';
+import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { addOpacity } from '../../../theme/themes';
 import { useNoteEditor } from '../NoteEditorContext';
-import { getAdjustableProps } from '../../../components/adjustableProps';
 import { revealVisibleRows } from './framing';
 import { createOverviewPaths } from './overviewMarks';
 import { setCamera } from './useViewport';
 import { clampViewport, getVisibleSec } from './viewport';
 
-const STRIP_HEIGHT = 28;
+const STRIP_HEIGHT = 32;
 const MARGIN_X = 12;
-const MARGIN_Y = 2;
 const MIN_WINDOW_WIDTH = 14;
 const WINDOW_STYLE = { position: 'absolute', top: 0, bottom: 0 } as const;
 
@@ -93,7 +93,9 @@ export function Overview({ range }: { range: TimeRange }) {
 }
 
 const Surface = styled.View`
-  padding: ${MARGIN_Y}px ${MARGIN_X}px;
+  height: ${MIN_TOUCH_SIZE}px;
+  justify-content: center;
+  padding: 0 ${MARGIN_X}px;
 `;
 
 const Strip = styled.View`

@@ -25,9 +25,9 @@ export function PianoRoll() {
   const sceneWindow = useSceneWindow(view);
   const scrubSec = useSharedValue<number | null>(null);
   useAutoFraming(drawnClips);
-  // On a short screen, any banner is a notice, which needs the overview's height.
-  const { isShort } = useLayout();
-  const showsOverview = !panel && !(isShort && editor.banner);
+  // The notes need the overview's height on the smallest phones, and on a short screen with a notice.
+  const { isShort, isNarrow } = useLayout();
+  const showsOverview = !panel && !(isShort && (isNarrow || editor.banner));
 
   function openChord(segment: LaneChord) {
     const isOwnChord = polyphonic && segment.clipId === clip.id;

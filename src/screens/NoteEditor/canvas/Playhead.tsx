@@ -10,12 +10,12 @@ import { usePlaybackState, usePlayheadSec } from '../../../contexts/playbackHook
 import { useOpenProject } from '../../../contexts/ProjectContext';
 import { useNoteEditor } from '../NoteEditorContext';
 import { turnPage } from './framing';
-import { RULER_HEIGHT } from './Ruler';
+import { RULER_LABEL_Y } from './Ruler';
 import { convertSecToX, isTimeVisible } from './viewport';
 
 const KNOB_SIZE = 11;
 const LINE_WIDTH = 1.5;
-const KNOB_TOP = (RULER_HEIGHT - KNOB_SIZE) / 2;
+const KNOB_TOP = RULER_LABEL_Y - KNOB_SIZE / 2;
 
 const COLUMN_STYLE = {
   position: 'absolute',

@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import { setFill } from '../../../components/canvasPaints';
 import { useCanvasFont } from '../../../components/useCanvasFont';
 import { WorkletCanvas } from '../../../components/WorkletCanvas';
@@ -12,15 +13,19 @@ import { useOpenProject } from '../../../contexts/ProjectContext';
 import { formatPosition } from '../../../i18n/formatters';
 import { clampNumber } from '../../../model/limits';
 import { getBarSec, getBeatSec } from '../../../music/grid';
+import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { useNoteEditor } from '../NoteEditorContext';
-import { getAdjustableProps } from '../../../components/adjustableProps';
 import { listVisibleBeats, type Backdrop } from './drawGrid';
 import { drawLabel } from './drawLabel';
 import { drawBox } from './Painter';
 import { convertSecToX, convertXToSec, GUTTER_WIDTH, type Viewport } from './viewport';
 
-export const RULER_HEIGHT = 28;
-const TICK_HEIGHT = 5;
+const RULER_HEIGHT = MIN_TOUCH_SIZE;
+/** The centre line of the bar numbers and of the playhead's knob. */
+export const RULER_LABEL_Y = 20;
+const LABEL_INDENT = 5;
+const TICK_BOTTOM = 38;
+const TICK_HEIGHTS = { numbered: 24, plain: 8 };
 const LOOP_BAR_HEIGHT = 3;
 /** Bars that are narrower than this are not all numbered. */
 const MIN_NUMBER_SPACING = 32;
@@ -39,11 +44,13 @@ function drawRuler(canvas: SkCanvas, paint: SkPaint, { viewport, backdrop, font 
   const barsPerNumber = Math.ceil(MIN_NUMBER_SPACING / (barSec * viewport.pointsPerSec));
   for (const { timeSec, barNumber, beatIndex } of listVisibleBeats(viewport, grid, barSec)) {
     const x = convertSecToX(viewport, timeSec);
-    if (beatIndex === 0 && (barNumber - 1) % barsPerNumber === 0 && font) {
-      drawLabel(painter, String(barNumber), x, RULER_HEIGHT / 2, font, colors.textSecondary);
-    } else {
-      setFill(paint, colors.border);
-      drawBox(painter, x - 0.5, RULER_HEIGHT / 2, 1, TICK_HEIGHT);
+    const isNumbered = beatIndex === 0 && (barNumber - 1) % barsPerNumber === 0;
+    const tickHeight = isNumbered ? TICK_HEIGHTS.numbered : TICK_HEIGHTS.plain;
+    setFill(paint, colors.border);
+    drawBox(painter, x - 0.5, TICK_BOTTOM - tickHeight, 1, tickHeight);
+    if (isNumbered && font) {
+      const text = String(barNumber);
+      drawLabel(painter, text, x + LABEL_INDENT, RULER_LABEL_Y, font, colors.textSecondary);
     }
   }
   if (loopRange) {

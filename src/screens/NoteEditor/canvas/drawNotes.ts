@@ -26,10 +26,12 @@ export function drawNotes(canvas: SkCanvas, paint: SkPaint, frame: NotesFrame): 
   const { viewport, backdrop, scene, targets, hasHandles, drag, marquee, bubbleFont } = frame;
   const painter = { canvas, paint };
   const bubbleTarget = drag?.target ?? (hasHandles ? targets[0] : undefined);
+  // A drag can scroll the view so far that its note's original position is no longer near it.
+  const framedTargets = drag && targets.length === 0 ? [drag.target] : targets;
   paint.setStrokeJoin(StrokeJoin.Round);
   drawGrid(painter, viewport, backdrop);
   drawScene(painter, viewport, scene, drag, backdrop.colors);
-  drawSelectionFrames(painter, viewport, targets, hasHandles, drag, backdrop.colors);
+  drawSelectionFrames(painter, viewport, framedTargets, hasHandles, drag, backdrop.colors);
   if (marquee) drawMarquee(painter, marquee, backdrop.colors.accent);
   drawGutter(painter, viewport, backdrop, frame.labelFont);
   if (bubbleTarget && bubbleFont) {

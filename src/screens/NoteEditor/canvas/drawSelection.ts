@@ -89,11 +89,11 @@ function getBubblePosition(viewport: Viewport, frame: SkRect, width: number, isD
   const maxX = viewport.width - width - BUBBLE_MARGIN;
   const x = clampNumber(frame.x + (frame.width - width) / 2, minX, maxX);
   const y = frame.y - BUBBLE_HEIGHT - (isDragged ? DRAG_BUBBLE_GAP : BUBBLE_GAP);
-  if (y >= (isDragged ? 0 : viewport.insetTop - BUBBLE_GAP)) return { x, y };
+  if (y >= viewport.insetTop - BUBBLE_GAP) return { x, y };
   if (!isDragged) return { x, y: frame.y + frame.height + BUBBLE_GAP };
   const leftX = frame.x - width - BUBBLE_GAP;
   const rightX = Math.min(frame.x + frame.width + BUBBLE_GAP, maxX);
-  return { x: leftX >= minX ? leftX : rightX, y: BUBBLE_MARGIN };
+  return { x: leftX >= minX ? leftX : rightX, y: viewport.insetTop };
 }
 
 export function drawBubble(

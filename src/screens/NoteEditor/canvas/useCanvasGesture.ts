@@ -5,16 +5,22 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import {
+  useFrameCallback,
+  useSharedValue,
+  withDecay,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../../contexts/AppContext';
 import type { NumberRange } from '../../../model/limits';
 import type { GridContext } from '../../../music/grid';
 import type { Marquee } from './drawSelection';
+import { measureScroll, scrollAtEdge } from './edgeScroll';
 import { findNearestBox, TOUCH_RADIUS } from './noteBoxes';
 import { chooseDragKind, updateDrag, type DragTarget } from './noteDrag';
 import { NO_LIMITS, type NoteDragController } from './useNoteDrag';
-import { setCamera, type ViewportController } from './useViewport';
+import { getCamera, setCamera, type ViewportController } from './useViewport';
 import {
   clampViewport,
   getScrollLimits,
@@ -68,6 +74,39 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   const mode = useSharedValue<TouchMode>('undecided');
   const touchStart = useSharedValue<TouchStart | null>(null);
   const pinchStart = useSharedValue<TouchStart | null>(null);
+  const finger = useSharedValue<Point | null>(null);
+
+  /** The event's translation leaves out the activation distance and any scroll, so it is not used. */
+  function dragTo(point: Point) {
+    'worklet';
+    const start = touchStart.get();
+    const previous = drag.get();
+    if (!start || !previous) return;
+    const [origin] = start.points;
+    const scroll = measureScroll(start.viewport, { ...start.viewport, ...getCamera(camera) });
+    const translation = { x: point.x + scroll.x - origin.x, y: point.y + scroll.y - origin.y };
+    const updated = updateDrag(previous, translation, start.viewport, grid, limits.get());
+    if (updated.amount === previous.amount) return;
+    drag.set(updated);
+    scheduleOnRN(handleChange, updated);
+  }
+
+  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const start = touchStart.get();
+    const point = finger.get();
+    const current = drag.get();
+    if (!start || !point || !current || mode.get() !== 'drag') return;
+    const { min, max } = limits.get();
+    const isAtLimit = current.amount <= min || current.amount >= max;
+    if (isAtLimit) return;
+    const view = { ...start.viewport, ...getCamera(camera) };
+    const elapsedSec = (timeSincePreviousFrame ?? 0) / 1000;
+    const scrolled = scrollAtEdge(view, current.kind, start.points[0], point, elapsedSec);
+    if (scrolled === view) return;
+    setCamera(camera, clampViewport(scrolled, bounds.get()));
+    dragTo(point);
+  }, false);
+  const setEdgeScrollActive = (isActive: boolean) => edgeScroll.setActive(isActive);
 
   const pan = usePanGesture({
     testID: 'notes-pan',
@@ -92,11 +131,10 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
       limits.set(NO_LIMITS);
       drag.set(started);
       scheduleOnRN(handleStart, started);
+      scheduleOnRN(setEdgeScrollActive, true);
     },
-    // The event's translation leaves out the activation distance, so positions are used instead.
     onUpdate: ({ x, y }) => {
       const start = touchStart.get();
-      const previous = drag.get();
       if (!start) return;
       const [origin] = start.points;
       if (mode.get() === 'scroll') {
@@ -104,18 +142,17 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
         setCamera(camera, clampViewport(scrolled, bounds.get()));
       } else if (mode.get() === 'marquee') {
         marquee.set({ from: origin, to: { x, y } });
-      } else if (mode.get() === 'drag' && previous) {
-        const translation = { x: x - origin.x, y: y - origin.y };
-        const updated = updateDrag(previous, translation, start.viewport, grid, limits.get());
-        if (updated.amount === previous.amount) return;
-        drag.set(updated);
-        scheduleOnRN(handleChange, updated);
+      } else if (mode.get() === 'drag') {
+        finger.set({ x, y });
+        dragTo({ x, y });
       }
     },
     onDeactivate: ({ velocityX, velocityY, canceled }) => {
       const current = viewport.get();
       const rectangle = marquee.get();
       if (drag.get()) {
+        finger.set(null);
+        scheduleOnRN(setEdgeScrollActive, false);
         scheduleOnRN(handleEnd, canceled || mode.get() !== 'drag' ? null : drag.get());
       } else if (rectangle && !canceled) {
         scheduleOnRN(onMarquee, current, rectangle);

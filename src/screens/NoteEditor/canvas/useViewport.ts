@@ -41,7 +41,7 @@ export function setCamera(camera: CameraValues, target: Camera): void {
   camera.rowHeight.set(target.rowHeight);
 }
 
-function getCamera(camera: CameraValues): Camera {
+export function getCamera(camera: CameraValues): Camera {
   'worklet';
   return {
     startSec: camera.startSec.get(),

@@ -30,6 +30,10 @@ function Callout({
   );
 }
 
+function CloseButton(props: { label: string; onPress: () => void }) {
+  return <IconButton {...props} icon="close" color="textSecondary" size={28} iconSize={20} />;
+}
+
 /** The Voice and Chords switch, or a hint or a question in its place. */
 export function CanvasBanner() {
   const { t } = useTranslation(['notes', 'common']);
@@ -41,9 +45,13 @@ export function CanvasBanner() {
   switch (banner) {
     case 'addNote':
       return (
-        <Callout icon="music-note-plus" message={t('addNoteHint')}>
+        <Callout icon="music-note-plus" message={t('addNote.hint')}>
           <Button
             variant="text"
+            label={t('addNote.choosePitch')}
+            onPress={() => updateUi({ isAddingNote: false, dialog: 'addNote' })}
+          />
+          <CloseButton
             label={t('common:cancel')}
             onPress={() => updateUi({ isAddingNote: false })}
           />
@@ -53,12 +61,8 @@ export function CanvasBanner() {
       return (
         <Callout icon="piano" message={t('mode.suggestion')}>
           <Button variant="text" label={t('mode.switch')} onPress={switchMode} />
-          <IconButton
-            icon="close"
+          <CloseButton
             label={t('mode.keepVoice')}
-            color="textSecondary"
-            size={28}
-            iconSize={20}
             onPress={() => updateUi({ isSuggestionDismissed: true })}
           />
         </Callout>

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useMixTransform } from '../../../contexts/playbackHooks';
 import { useOpenProject } from '../../../contexts/ProjectContext';
 import type { MixTransform } from '../../../services/project/Playback';
@@ -12,7 +12,7 @@ const PRE_ROLL_SEC = 0.15;
 /** Plays the clip without its note edits. While stopped, it also starts and ends playback. */
 export function useEditBypass() {
   const { playback } = useOpenProject();
-  const { clip, selectedBoxes, bypassEdits, updateUi } = useNoteEditor();
+  const { clip, selectedBoxes, bypassEdits, isPanelOpen, updateUi } = useNoteEditor();
   const playFromView = usePlayFromView();
   /** Where the playhead stood when a comparison started playback. */
   const returnSec = useRef<number | null>(null);
@@ -46,6 +46,12 @@ export function useEditBypass() {
     playback.seek(returnSec.current);
     returnSec.current = null;
   }
+
+  // No release arrives once a panel has replaced the button, or the screen has closed.
+  const cancelBypass = useEffectEvent(() => {
+    if (bypassEdits) endBypass();
+  });
+  useEffect(() => () => cancelBypass(), [isPanelOpen]);
 
   return { startBypass, endBypass };
 }

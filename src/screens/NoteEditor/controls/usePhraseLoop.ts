@@ -4,6 +4,7 @@ import { useMixTransform, usePlaybackState } from '../../../contexts/playbackHoo
 import { useOpenProject } from '../../../contexts/ProjectContext';
 import { findPhraseAt } from '../../../music/phrases';
 import type { MixTransform } from '../../../services/project/Playback';
+import { listInRange } from '../canvas/noteBoxes';
 import { useNoteEditor } from '../NoteEditorContext';
 import { useFocusSec } from '../useFocusSec';
 
@@ -28,9 +29,10 @@ export function usePhraseLoop() {
   );
   useMixTransform(isLooping && isSolo ? soloTrack : null);
 
-  // The timeline's own loop region returns when this screen closes.
+  // The timeline's loop would take playback away from the clip, so it is off while one is open.
   useEffect(() => {
     const { loopRange, isLoopEnabled } = playback.store.getState();
+    playback.setLoop(null, false);
     return () => playback.setLoop(loopRange, isLoopEnabled);
   }, [playback]);
 
@@ -51,10 +53,11 @@ export function usePhraseLoop() {
   }
 
   const followSelection = useEffectEvent(() => {
-    const { loopRange } = playback.store.getState();
-    const [box] = selectedBoxes;
-    if (!isLooping || !loopRange || !box) return;
-    if (box.endSec <= loopRange.startSec || box.startSec >= loopRange.endSec) startLoop();
+    const { loopRange, isLoopEnabled } = playback.store.getState();
+    if (!loopRange || !isLoopEnabled) return;
+    // Without a selection, the loop moves only when another clip opens that has no notes in it.
+    const ranges = selectedBoxes.length > 0 ? [selectedBoxes[0]] : phrases;
+    if (listInRange<TimeRange>(ranges, loopRange).length === 0) startLoop();
   });
   useEffect(() => followSelection(), [selectedBoxes]);
 

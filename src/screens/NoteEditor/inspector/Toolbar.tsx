@@ -17,7 +17,9 @@ export function Toolbar() {
 
   function openRevoice() {
     const timeSec = getFocusSec();
-    const segment = chords.find(chord => chord.clipId === clip.id && chord.endSec > timeSec);
+    const ownChords = chords.filter(chord => chord.clipId === clip.id);
+    const segment =
+      ownChords.find(chord => chord.endSec > timeSec) ?? ownChords[ownChords.length - 1];
     updateUi({ panel: { name: 'revoice', segment } });
   }
 

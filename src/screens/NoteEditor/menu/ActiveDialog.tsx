@@ -8,6 +8,7 @@ import { SNAP_MODES } from '../../../music/snapping';
 import { useNoteEditor } from '../NoteEditorContext';
 import { toggleClipMode } from '../useModeSwitch';
 import { useNoteCommands } from '../useNoteCommands';
+import { AddNoteSheet } from './AddNoteSheet';
 import { NoteMenu } from './NoteMenu';
 
 export function ActiveDialog() {
@@ -51,6 +52,8 @@ export function ActiveDialog() {
           onClose={onClose}
         />
       );
+    case 'addNote':
+      return <AddNoteSheet onClose={onClose} />;
     case 'confirmMerge':
       return (
         <ConfirmSheet

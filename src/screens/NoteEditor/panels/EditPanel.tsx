@@ -1,9 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
 import { PlayButton } from '../../../components/PlayButton';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useOpenProject } from '../../../contexts/ProjectContext';
 import type { ProjectRecipe } from '../../../reducers/history';
+import { usePlayFromView } from '../controls/usePlayFromView';
+import { useNoteEditor } from '../NoteEditorContext';
 import { usePreview } from './usePreview';
 
 interface EditPanelProps extends Omit<SheetProps, 'footer'> {
@@ -11,8 +14,10 @@ interface EditPanelProps extends Omit<SheetProps, 'footer'> {
   recipe: ProjectRecipe | null;
   historyLabel: string;
   applyLabel: string;
-  /** Project time of the notes that the edit changes. The default is to play from the playhead. */
+  /** Project time of the notes that the edit changes. The default is to play what is in view. */
   playFromSec?: number;
+  /** For an edit of the selection, or of all notes without one. Adds a button that clears it. */
+  followsSelection?: boolean;
 }
 
 /** Playback starts this long before the edited notes, so that their attack is heard in context. */
@@ -20,12 +25,16 @@ const PRE_ROLL_SEC = 0.3;
 
 /** A sheet whose edit is heard and drawn live. Apply is one undo step, and closing discards it. */
 export function EditPanel(props: EditPanelProps) {
-  const { recipe, historyLabel, applyLabel, playFromSec, ...sheetProps } = props;
+  const { recipe, historyLabel, applyLabel, playFromSec, followsSelection, ...sheetProps } = props;
+  const { t } = useTranslation('panels');
   const { session, playback } = useOpenProject();
+  const { selectedNoteIds, selectNotes } = useNoteEditor();
+  const playFromView = usePlayFromView();
   usePreview(recipe);
 
   function startPlayback() {
-    if (playFromSec !== undefined) playback.seek(playFromSec - PRE_ROLL_SEC);
+    if (playFromSec === undefined) return playFromView();
+    playback.seek(playFromSec - PRE_ROLL_SEC);
     playback.play();
   }
 
@@ -40,6 +49,9 @@ export function EditPanel(props: EditPanelProps) {
       footer={
         <Row $gap={10}>
           <PlayButton isSecondary onPlay={startPlayback} />
+          {followsSelection && selectedNoteIds.size > 0 && (
+            <Button label={t('useAllNotes')} onPress={() => selectNotes(new Set())} />
+          )}
           <Button
             variant="filled"
             isFlexible

@@ -104,6 +104,7 @@ export function HarmonyPanel(props: PanelProps) {
       historyLabel="harmony.add"
       applyLabel={recipe ? t('harmony.apply', { count: tracks.length }) : t('harmony.chooseVoice')}
       playFromSec={selectionStartSec}
+      followsSelection
       onClose={onClose}
     >
       <SegmentedControl

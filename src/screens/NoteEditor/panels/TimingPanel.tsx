@@ -61,6 +61,7 @@ export function TimingPanel(props: PanelProps) {
       historyLabel="notes.quantize"
       applyLabel={t('timing.apply', { count })}
       playFromSec={selectionStartSec}
+      followsSelection
       onClose={onClose}
     >
       {!isEditingTempo && (

@@ -77,6 +77,7 @@ export function TunePanel(props: PanelProps) {
       historyLabel="notes.tune"
       applyLabel={t('tune.apply', { count })}
       playFromSec={selectionStartSec}
+      followsSelection
       onClose={onClose}
     >
       {count === 0 && <Notice message={t('tune.nothingToTune')} />}

@@ -40,6 +40,29 @@ describe('Tune', () => {
     expect(getNotes(await app.readSavedProject())).toEqual([]);
   });
 
+  test('All notes widens the edit from the selected note to the clip', async () => {
+    await launchNoteEditor();
+    await pressControl(/^Check \d+ notes$/);
+    await pressControl('Tune');
+    expect(screen.getByRole('button', { name: 'Tune 1 note' })).toBeOnTheScreen();
+
+    await pressControl('All notes');
+
+    expect(screen.getByRole('button', { name: /^Tune 2\d notes$/ })).toBeOnTheScreen();
+  });
+
+  test('Play starts at the notes in view when the playhead is elsewhere', async () => {
+    const app = await launchNoteEditor('Lead vocal', draft => {
+      draft.tracks.forEach(track => (track.clips[0].startSec = 60));
+    });
+    const seekPlayback = jest.spyOn(app.services.engine, 'seekPlayback');
+    await pressControl('Tune');
+
+    await pressControl('Play');
+
+    expect(seekPlayback.mock.lastCall?.[0]).toBeGreaterThan(59);
+  });
+
   test('one Undo takes back both the tuning and a scale that was chosen for it', async () => {
     const app = await launchNoteEditor();
     await pressControl('Tune');
@@ -155,6 +178,19 @@ test('Detect again removes a corrected chord name', async () => {
   await pressControl('Detect again');
 
   expect(await screen.findByRole('button', { name: 'Chord: F major' })).toBeOnTheScreen();
+});
+
+test('an undo that changes the open chord closes Re-voice', async () => {
+  await launchNoteEditor('Piano');
+  await pressControl('Chord: F major');
+  await pressControl('F minor');
+  await pressControl('Change to F minor');
+  await pressControl('Chord: F minor');
+
+  await pressControl('Undo');
+
+  await screen.findByRole('button', { name: 'Chord: F major' });
+  expect(screen.queryByRole('heading', { name: 'Re-voice' })).toBeNull();
 });
 
 test('fitting the piano to A major moves every note into that key', async () => {
