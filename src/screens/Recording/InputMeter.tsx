@@ -10,6 +10,8 @@ import type { Recorder } from '../../services/recording/Recorder';
 import type { ColorName } from '../../theme/themes';
 
 const SEGMENT_COUNT = 36;
+/** A peak shows at once and only its fall is animated. */
+const RELEASE = { duration: 60 };
 const CLIPPING_LEVEL = 0.99;
 const CLIPPING_HOLD_MS = 3000;
 
@@ -33,8 +35,11 @@ export function InputMeter({ recorder }: { recorder: Recorder }) {
 
   useEffect(() => {
     let holdTimer: ReturnType<typeof setTimeout> | undefined;
+    let previousFraction = 0;
     const unsubscribe = recorder.store.subscribe(({ input: { peakLevel } }) => {
-      litFraction.set(withTiming(getMeterFraction(peakLevel), { duration: 60 }));
+      const fraction = getMeterFraction(peakLevel);
+      litFraction.set(fraction > previousFraction ? fraction : withTiming(fraction, RELEASE));
+      previousFraction = fraction;
       if (peakLevel < CLIPPING_LEVEL) return;
       setIsClipping(true);
       clearTimeout(holdTimer);

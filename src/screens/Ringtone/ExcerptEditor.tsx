@@ -1,9 +1,7 @@
 import type { MixExcerpt } from '@pitchloom/audio-engine';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import { Card, Column, Row } from '../../components/layout';
-import { PlayButton } from '../../components/PlayButton';
 import { SliderRow } from '../../components/SliderRow';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
@@ -111,15 +109,6 @@ export function ExcerptEditor({ excerpt, limits, onChange }: ExcerptEditorProps)
         {renderFadeSlider(t('fadeIn'), 'fadeInSec')}
         {renderFadeSlider(t('fadeOut'), 'fadeOutSec')}
       </Card>
-      <PlayArea>
-        <PlayButton />
-      </PlayArea>
     </>
   );
 }
-
-const PlayArea = styled.View`
-  flex-grow: 1;
-  align-items: center;
-  justify-content: center;
-`;

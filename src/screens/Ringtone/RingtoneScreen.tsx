@@ -5,6 +5,8 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { JobFailure } from '../../components/JobFailure';
 import { JobProgress } from '../../components/JobProgress';
+import { Row } from '../../components/layout';
+import { PlayButton } from '../../components/PlayButton';
 import { Screen, ScreenFooter, ScrollContent } from '../../components/Screen';
 import { SilentProjectMessage } from '../../components/SilentProjectMessage';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -65,12 +67,16 @@ export function RingtoneScreen() {
       </ScrollContent>
       <ScreenFooter>
         {isEditing && (
-          <Button
-            label={t(services.ringtones.isSupported ? 'setRingtone' : 'createRingtone')}
-            icon="bell-ring-outline"
-            variant="filled"
-            onPress={startRingtone}
-          />
+          <Row $gap={10}>
+            <PlayButton isSecondary />
+            <Button
+              label={t(services.ringtones.isSupported ? 'setRingtone' : 'createRingtone')}
+              icon="bell-ring-outline"
+              variant="filled"
+              isFlexible
+              onPress={startRingtone}
+            />
+          </Row>
         )}
       </ScreenFooter>
     </Screen>
