@@ -9,7 +9,7 @@ import type { OpenProject } from '../project/Workspace';
 import { createAssetLocation } from '../storage/assetFiles';
 import { computeDecodedByteCount, requireFreeSpace } from '../storage/freeSpace';
 import { saveJobRecord } from '../storage/jobRecords';
-import { addTakeToProject, loadUnfinishedTake, recoverTake, type Take } from './takes';
+import { addTakeToProject, requireStoredTake, type Take } from './takes';
 
 export type StopReason = 'user' | 'interruption' | 'storageFull';
 
@@ -62,11 +62,7 @@ export class Recorder {
     return this.queueCommand(async () => {
       if (this.store.getState().status.name !== 'ready') return;
       this.setStatus({ name: 'starting' });
-      // The new job record replaces the one that protects the previous take until it is stored.
-      await recoverTake(this.services, session);
-      if (await loadUnfinishedTake(database, session.getProject().id)) {
-        throw new AppError('storage-full', 'The previous take could not be stored');
-      }
+      await requireStoredTake(this.services, session);
       const project = session.getProject();
       if (!canAddTracks(project)) throw new AppError('too-many-tracks', 'No room for a new track');
       await requireFreeSpace(files, computeDecodedByteCount(MIN_FREE_SEC, 1, project.sampleRate));

@@ -1,7 +1,7 @@
 import type { AudioAsset } from '../../model/asset';
 import { createClip } from '../../model/project';
 import { appendTrack } from '../../reducers/appendTrack';
-import { getErrorCode } from '../AppError';
+import { AppError, getErrorCode } from '../AppError';
 import { decodeAsset } from '../import/decodeAsset';
 import type { Services } from '../interfaces/Services';
 import type { ProjectSession } from '../project/ProjectSession';
@@ -79,4 +79,15 @@ export async function recoverTake(
   if (!take) return false;
   const wasMissing = !(take.assetId in session.getProject().assets);
   return (await addTakeToProject(services, session, take)) > 0 && wasMissing;
+}
+
+/** Call before a new take, whose job record replaces the one that protects the previous take. */
+export async function requireStoredTake(services: TakeServices, session: ProjectSession) {
+  const projectId = session.getProject().id;
+  const take = await loadUnfinishedTake(services.database, projectId);
+  if (!take) return;
+  await addTakeToProject(services, session, take);
+  if (await loadUnfinishedTake(services.database, projectId)) {
+    throw new AppError('storage-full', `The take with assetId ${take.assetId} is not stored`);
+  }
 }
