@@ -53,7 +53,7 @@ export function listBeatLines(grid: GridContext, startSec: number, endSec: numbe
   return lines;
 }
 
-export function getDivisionSec(grid: GridContext, division: GridDivision): number {
+function getDivisionSec(grid: GridContext, division: GridDivision): number {
   'worklet';
   return (getBeatSec(grid) * grid.beatUnit) / division;
 }

@@ -50,7 +50,7 @@ export function getIntendedPitch(pitch: number, key: Key): number {
 }
 
 /** Returns the scale note `stepCount` steps from the lead. Only an octave doubles an accidental. */
-export function harmonizeInKey(leadPitch: number, stepCount: number, key: Key): number {
+function harmonizeInKey(leadPitch: number, stepCount: number, key: Key): number {
   const direction = Math.sign(stepCount);
   if (Math.abs(stepCount) === 7) return leadPitch + 12 * direction;
   const scaleKey = getHeptatonicKey(key);

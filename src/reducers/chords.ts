@@ -33,7 +33,7 @@ export function countMovedNotes(before: readonly Note[], after: readonly Note[])
 }
 
 /** Returns the sounding notes of the chord in `range`, which is in asset time. */
-export function listChordNotes(notes: readonly Note[], clip: Clip, range: TimeRange): Note[] {
+function listChordNotes(notes: readonly Note[], clip: Clip, range: TimeRange): Note[] {
   return placeClipNotes(notes, clip)
     .filter(({ note, ...placed }) => {
       // A note that a trim or a split cuts counts by the part that is heard.

@@ -24,7 +24,7 @@ export function areContextsEqual(left: ContextValues, right: ContextValues): boo
 }
 
 /** Returns `overrides` with `values` set. A value that equals the detected one is no override. */
-export function overrideContext(
+function overrideContext(
   overrides: ContextValues,
   values: ContextValues,
   detected: ContextValues,

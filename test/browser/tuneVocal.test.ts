@@ -4,17 +4,24 @@ import os from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { PreviewDriver } from '../../dev/driver/PreviewDriver';
+import { seedProject } from '../../dev/driver/sampleData';
 import { writeSungTake } from '../../dev/driver/sungTake';
 import { createStateContext } from '../../scripts/screenshots/createStateContext';
-import { getCenter, type StateContext } from '../../scripts/screenshots/ScreenState';
+import {
+  getCenter,
+  openSampleProject,
+  type StateContext,
+} from '../../scripts/screenshots/ScreenState';
 import { getNoteCanvas } from '../../scripts/screenshots/states/notes';
 import { readSamples } from '../support/ffmpeg';
 import { measureShiftsCents, ROW_HEIGHT, THREE_NOTE_TAKE } from '../support/threeNoteTake';
 
 const directory = mkdtempSync(path.join(os.tmpdir(), 'pitchloom-tune-'));
+const takePath = path.join(directory, 'Take.wav');
 let driver: PreviewDriver;
 
 before(async () => {
+  writeSungTake(takePath, THREE_NOTE_TAKE);
   driver = await PreviewDriver.start();
 });
 
@@ -34,8 +41,6 @@ async function selectMiddleNote(context: StateContext) {
 }
 
 test('a recording is imported, tuned by a drag, kept over a reload and exported', async () => {
-  const takePath = path.join(directory, 'Take.wav');
-  writeSungTake(takePath, THREE_NOTE_TAKE);
   const context = createStateContext(await driver.launchApp());
   const { page, touch, tapControl, waitForText } = context;
 
@@ -69,4 +74,22 @@ test('a recording is imported, tuned by a drag, kept over a reload and exported'
     assert.ok(Math.abs(shiftsCents[index] - expectedCents) < 4, `Shifts: ${shiftsCents} cents`),
   );
   assert.deepEqual(context.pageErrors, []);
+});
+
+test('a note that is held at the top edge rises beyond the visible rows', async () => {
+  const app = await driver.launchApp({ seedData: runtime => seedProject(runtime, [takePath]) });
+  const context = createStateContext(app);
+  const { page, touch } = context;
+  await openSampleProject(context);
+  const note = await selectMiddleNote(context);
+  const canvasTop = (await getNoteCanvas(context).boundingBox())!.y;
+
+  await touch.pressDown(note);
+  await touch.moveTo({ x: note.x, y: canvasTop });
+  await page.waitForTimeout(1000);
+  await touch.release();
+
+  const offsetText = await page.getByText(/^\+[\d,]+¢$/).innerText();
+  const risenRowCount = Number(offsetText.replace(/\D/g, '')) / 100;
+  assert.ok(risenRowCount > (note.y - canvasTop) / ROW_HEIGHT + 2, `Offset: ${offsetText}`);
 });

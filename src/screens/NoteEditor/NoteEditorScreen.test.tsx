@@ -370,6 +370,17 @@ describe('Chords mode', () => {
     });
   });
 
+  test('a note is not added twice at one pitch', async () => {
+    const app = await launchNoteEditor('Piano');
+    await pressControl('First note');
+    await chooseMenuItem('Add note');
+    await pressControl('Choose pitch');
+
+    await pressControl(/^Add [A-G]/);
+
+    expect(await readNotes(app, 1)).toEqual([]);
+  });
+
   test('Add note marks a note at the next tap, and Remove note takes it away', async () => {
     const app = await launchNoteEditor('Piano');
 

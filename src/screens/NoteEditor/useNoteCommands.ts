@@ -77,10 +77,13 @@ export function useNoteCommands() {
           };
     const row = clampNumber(Math.round(pitch), ADDED_PITCH_RANGE.min, ADDED_PITCH_RANGE.max);
     const detectedMidi = row + getReferenceSemitones(tuning.referenceHz);
-    const id = createId();
-    const noteIds = new Set([id]);
-    applyAndPlay('note.add', addNote(notes, { id, startSec, lengthSec, detectedMidi }), noteIds);
-    selectNotes(noteIds);
+    // A second note at one pitch would claim the same partials, so the first is selected instead.
+    const existing = chordBoxes.find(box => Math.abs(box.note.detectedMidi - detectedMidi) < 0.5);
+    const id = existing?.note.id ?? createId();
+    if (!existing)
+      applyNotes('note.add', addNote(notes, { id, startSec, lengthSec, detectedMidi }));
+    audition.playNote(id);
+    selectNotes(new Set([id]));
     updateUi({ isAddingNote: false });
   }
 

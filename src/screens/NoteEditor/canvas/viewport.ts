@@ -157,7 +157,7 @@ export function pinchViewport(
 }
 
 /** Centres `range`, or shows its start when it is longer than the view. */
-export function centreRange(viewport: Viewport, range: TimeRange): Viewport {
+function centreRange(viewport: Viewport, range: TimeRange): Viewport {
   const spareSec = getVisibleSec(viewport) - (range.endSec - range.startSec);
   const marginSec = Math.max(spareSec / 2, FIT_MARGIN_X / viewport.pointsPerSec);
   return { ...viewport, startSec: range.startSec - marginSec };
