@@ -51,7 +51,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Mounted at the root and in each modal route, because iOS presents a modal above the root. */
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />;
+  return <Toast type="info" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />;
 }
 
 const Container = styled(Row)`
