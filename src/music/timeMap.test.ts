@@ -2,12 +2,7 @@ import fc from 'fast-check';
 import { createNote } from '../../test/support/builders';
 import type { Note } from '../model/note';
 import { areNotesConnected, getLeadInStartSec, getTailEndSec } from './noteBounds';
-import {
-  createTimeMap,
-  getNoteOutputRange,
-  mapOutputToSourceSec,
-  mapSourceToOutputSec,
-} from './timeMap';
+import { createTimeMap, mapSourceToOutputSec } from './timeMap';
 
 /** Notes of 0.5 s that start at 1 s and every `spacingSec` after. */
 function createNotes(spacingSec: number, edits: Partial<Note>[]): Note[] {
@@ -18,8 +13,8 @@ function createNotes(spacingSec: number, edits: Partial<Note>[]): Note[] {
 function listOutputRanges(notes: Note[]): number[][] {
   const map = createTimeMap(notes);
   return notes.map(note => {
-    const { startSec, endSec } = getNoteOutputRange(map, note);
-    return [startSec, endSec].map(sec => Math.round(sec * 1000) / 1000);
+    const sourceRange = [note.startSec, note.startSec + note.lengthSec];
+    return sourceRange.map(sec => Math.round(mapSourceToOutputSec(map, sec) * 1000) / 1000);
   });
 }
 
@@ -165,8 +160,9 @@ describe('every time map', () => {
   test('is invertible', () => {
     checkEveryMap((notes, mapSec) => {
       const map = createTimeMap(notes);
+      const inverseMap = { sourceSec: map.outputSec, outputSec: map.sourceSec };
       for (const sec of [...map.sourceSec, ...notes.map(note => note.startSec + 0.02)]) {
-        expect(mapOutputToSourceSec(map, mapSec(sec))).toBeCloseTo(sec, 6);
+        expect(mapSourceToOutputSec(inverseMap, mapSec(sec))).toBeCloseTo(sec, 6);
       }
     });
   });

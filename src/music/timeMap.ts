@@ -1,4 +1,3 @@
-import type { TimeRange } from '@pitchloom/audio-engine';
 import type { Note } from '../model/note';
 import { getLeadInStartSec, getTailEndSec } from './noteBounds';
 import { computeTimeShifts, MINIMUM_GAP_SEC, SHIFT_TOLERANCE_SEC } from './timeShifts';
@@ -60,7 +59,8 @@ export function createTimeMap(notes: readonly Note[]): TimeMap {
   return map;
 }
 
-function interpolateAnchors(from: readonly number[], to: readonly number[], sec: number): number {
+export function mapSourceToOutputSec(map: TimeMap, sec: number): number {
+  const { sourceSec: from, outputSec: to } = map;
   const lastIndex = from.length - 1;
   if (lastIndex < 0) return sec;
   if (sec <= from[0]) return sec + (to[0] - from[0]);
@@ -77,20 +77,4 @@ function interpolateAnchors(from: readonly number[], to: readonly number[], sec:
   const lowShiftSec = to[low] - from[low];
   const fraction = (sec - from[low]) / (from[high] - from[low]);
   return sec + lowShiftSec + fraction * (to[high] - from[high] - lowShiftSec);
-}
-
-export function mapSourceToOutputSec(map: TimeMap, sec: number): number {
-  return interpolateAnchors(map.sourceSec, map.outputSec, sec);
-}
-
-export function mapOutputToSourceSec(map: TimeMap, sec: number): number {
-  return interpolateAnchors(map.outputSec, map.sourceSec, sec);
-}
-
-/** Returns where the note sounds after the edits, without its lead-in and tail. */
-export function getNoteOutputRange(map: TimeMap, note: Note): TimeRange {
-  return {
-    startSec: mapSourceToOutputSec(map, note.startSec),
-    endSec: mapSourceToOutputSec(map, note.startSec + note.lengthSec),
-  };
 }
