@@ -13,6 +13,7 @@ const commonOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {

@@ -9,6 +9,8 @@ import { RPC_PATH, type BrowserExports } from '../rpc/peerExports';
 import type { Host } from './createHost';
 
 const MAX_MICROPHONE_BACKLOG_FRAMES = 24000;
+/** About 35 ms of stereo. A message for each device tick would keep a slow browser busy. */
+const OUTPUT_MESSAGE_SAMPLES = 3000;
 
 /** Looks each method up at call time, so a script can replace one while the preview runs. */
 function exportService(service: object) {
@@ -45,8 +47,11 @@ async function connectBrowser(socket: WebSocket, { services, deviceClock }: Host
     microphoneSamples.length >= frameCount
       ? Float32Array.from(microphoneSamples.splice(0, frameCount))
       : readDefaultInput(frameCount, sampleRate);
-  deviceClock.onOutput = (samples, sampleRate, inputEnabled) =>
-    browser.playAudio(samples.slice().buffer, sampleRate, inputEnabled);
+  const outputSamples: number[] = [];
+  deviceClock.onOutput = (samples, sampleRate, inputEnabled) => {
+    if (outputSamples.push(...samples) < OUTPUT_MESSAGE_SAMPLES) return;
+    browser.playAudio(Float32Array.from(outputSamples.splice(0)).buffer, sampleRate, inputEnabled);
+  };
 }
 
 /**
