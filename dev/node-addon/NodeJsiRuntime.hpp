@@ -18,6 +18,11 @@ class NodeJsiRuntime final : public PartialJsiRuntime {
   Napi::Value convertToNode(const jsi::Value& value);
   jsi::Value convertToJsi(Napi::Value value);
 
+  // The overrides below would otherwise hide the remaining overloads.
+  using PartialJsiRuntime::createObject, PartialJsiRuntime::getProperty,
+      PartialJsiRuntime::hasProperty, PartialJsiRuntime::setPropertyValue,
+      PartialJsiRuntime::strictEquals;
+
   jsi::Object global() override;
   std::string description() override { return "NodeJsiRuntime"; }
 
