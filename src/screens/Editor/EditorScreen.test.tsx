@@ -221,7 +221,7 @@ test('audio on a new track starts at the beginning, wherever the playhead is', a
   await pressControl('Audio from this project');
   await pressControl(/Piano/);
 
-  expect(listClipLabels()).toContain('demo_piano, clip from 0:00.0 to 0:15.0');
+  expect(listClipLabels()).toContain('Piano 2, clip from 0:00.0 to 0:15.0');
 });
 
 test('a take can start at the beginning instead of the playhead', async () => {
