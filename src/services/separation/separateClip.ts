@@ -1,7 +1,6 @@
 import type { SeparationProgress } from '@pitchloom/audio-engine';
 import type { AudioAsset } from '../../model/asset';
 import { createId } from '../../model/id';
-import { createUniqueName } from '../../model/names';
 import { createClip, type Clip } from '../../model/project';
 import { getAsset, getClip } from '../../model/projectQueries';
 import { appendTrack, canAddTracks } from '../../reducers/appendTrack';
@@ -90,14 +89,13 @@ function addStemTracks(
 ): Stems<string> {
   const project = session.getProject();
   const { track, clip } = getClip(project, clipId);
-  const usedNames = project.tracks.map(({ name }) => name);
   const trackIds = { vocals: createId(), backing: createId() };
   session.addAudio('clip.separate', Object.values(assets), draft => {
     updateClip(draft, clipId, { mute: true });
     for (const kind of STEM_KINDS) {
       appendTrack(draft, {
         id: trackIds[kind],
-        name: createUniqueName(trackNames[kind], usedNames),
+        name: trackNames[kind],
         kind,
         volumeDb: track.volumeDb,
         pan: track.pan,
