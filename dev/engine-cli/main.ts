@@ -8,6 +8,16 @@ import { runJob } from './runJob';
 
 const KEEP_ALIVE_INTERVAL_MS = 60_000;
 
+/** Exits the process with the cause if `jobsPath` cannot be read as JSON. */
+function readJobs(jobsPath: string): EngineJob[] {
+  try {
+    return JSON.parse(fs.readFileSync(jobsPath, 'utf8'));
+  } catch (error) {
+    console.error(`Cannot read the jobs in ${jobsPath}: ${error}`);
+    process.exit(2);
+  }
+}
+
 /** Runs the array of jobs in the JSON file that `args` names, and prints one result line for each. */
 export async function runCommandLine(args: string[]): Promise<void> {
   if (args.length !== 1) {
@@ -15,7 +25,7 @@ export async function runCommandLine(args: string[]): Promise<void> {
     process.exitCode = 2;
     return;
   }
-  const jobs: EngineJob[] = JSON.parse(fs.readFileSync(args[0], 'utf8'));
+  const jobs = readJobs(args[0]);
   const engine = loadEngineAddon().createEngine();
   // A pending engine call does not keep the event loop alive.
   const keepAliveTimer = setInterval(() => {}, KEEP_ALIVE_INTERVAL_MS);
