@@ -62,6 +62,8 @@ async function receiveFiles(context: StateContext) {
 
 /** Shows the upload page in a second tab, which the screenshot then captures. */
 async function openUploadPage(context: StateContext) {
+  // The app's start-up empties the directory that receives uploads, so it must finish first.
+  await context.waitForText(context.t('library:appName'));
   const services = { ...createSystemFakes(), ...context.getHost().services };
   const { host, code } = await openWifiTransfer(services);
   const settings = new SettingsStore(services.keyValueStore);
