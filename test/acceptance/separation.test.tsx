@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_PIANO_PATH, DEMO_VOCAL_PATH, seedProject } from '../../dev/driver/sampleData';
-import { renderToFile } from '../../src/services/export/exportProject';
 import { getDirectories } from '../../src/services/storage/directories';
 import { createMediaFile, readSamples } from '../support/audioFiles';
 import { launchApp, openSampleProject, pressControl } from '../support/launchApp';
 import { measureRmsDb, subtractSamples } from '../support/measurements';
+import { renderWav } from '../support/renderWav';
 
 type App = Awaited<ReturnType<typeof launchApp>>;
 
@@ -26,8 +26,7 @@ async function separateSong() {
 }
 
 async function renderSavedProject({ services, readSavedProject }: App): Promise<Float32Array> {
-  const settings = { format: 'wav', sampleRate: 44100, bitrateKbps: 0, fileName: 'Mix' } as const;
-  return readSamples((await renderToFile(services, await readSavedProject(), settings)).path);
+  return readSamples(await renderWav(services, await readSavedProject()));
 }
 
 /** Returns the least-squares gain of `part` in `mix`, in decibels. */

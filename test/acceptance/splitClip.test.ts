@@ -4,9 +4,9 @@ import { setClipFade, splitClip } from '../../src/reducers/clips';
 import { addEffect } from '../../src/reducers/effects';
 import { applyNoteEdits, setClipNotes } from '../../src/reducers/notes';
 import { moveNotes } from '../../src/reducers/noteTiming';
-import { renderToFile } from '../../src/services/export/exportProject';
-import { readSamples, SAMPLE_RATE } from '../support/audioFiles';
+import { readSamples } from '../support/audioFiles';
 import { measureRmsDb, subtractSamples } from '../support/measurements';
+import { renderWav } from '../support/renderWav';
 import { startRuntime } from '../support/startRuntime';
 
 test('splitting a tuned clip inside a note, a fade and a reverb leaves the WAV unchanged', async () => {
@@ -16,13 +16,7 @@ test('splitting a tuned clip inside a note, a fade and a reverb leaves the WAV u
   const notes = (await analyses.requestAnalysis(clip, false))?.notes ?? [];
   const editedNote = notes[3];
   async function renderSamples() {
-    const settings = {
-      format: 'wav',
-      sampleRate: SAMPLE_RATE,
-      bitrateKbps: 0,
-      fileName: 'Mix',
-    } as const;
-    return readSamples((await renderToFile(runtime.services, session.getProject(), settings)).path);
+    return readSamples(await renderWav(runtime.services, session.getProject()));
   }
   session.applyEdit('clip.sound', draft => {
     addEffect(draft, clip.id, 'reverb');

@@ -3,12 +3,12 @@ import { seedProject } from '../../../dev/driver/sampleData';
 import { createMediaFile, readSamples } from '../../../test/support/audioFiles';
 import { createNote } from '../../../test/support/builders';
 import { measureToneDb } from '../../../test/support/measurements';
+import { renderWav } from '../../../test/support/renderWav';
 import { startRuntime } from '../../../test/support/startRuntime';
 import { createId } from '../../model/id';
 import { appendTrack } from '../../reducers/appendTrack';
 import type { ProjectRecipe } from '../../reducers/history';
 import { setClipNotes } from '../../reducers/notes';
-import { renderToFile } from '../export/exportProject';
 import { getDirectories } from '../storage/directories';
 import { duplicateProject, listProjects } from '../storage/projectCatalogue';
 import { loadProject } from '../storage/projectReader';
@@ -81,8 +81,7 @@ test('a deleted track plays again after a relaunch and an undo', async () => {
   const { session } = await workspace.openProject(first.projectId);
   await session.undoEdit();
 
-  const settings = { format: 'wav', sampleRate: 44100, bitrateKbps: 0, fileName: 'Mix' } as const;
-  const { path } = await renderToFile(services, session.getProject(), settings);
+  const path = await renderWav(services, session.getProject());
   expect(measureToneDb(readSamples(path), 440)).toBeCloseTo(-18.06, 1);
 });
 
